@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages,apps/server,bench,dev/server,test/simulator,test/system}/**/*.test.ts'],
+    testTimeout: 90_000,
+    hookTimeout: 60_000,
+    // Each system test holds its own connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+    // Far from every price area, so that code which leans on the machine's zone fails.
+    env: { TZ: 'Pacific/Auckland' },
+  },
+});
