@@ -1,0 +1,18 @@
+export * from './electricity';
+export * from './metering/meter';
+export * from './metering/surprise';
+export * from './money/energy-trace';
+export * from './money/power-curve';
+export * from './money/valuation';
+export * from './numbers';
+export type { RaisedAlert } from './planner/alerts';
+export * from './planner/decide';
+export * from './planner/facts';
+export { PATIENCE_MS } from './planner/outlet';
+export { previewStrategy } from './planner/preview';
+export { TARGET_TOLERANCE_KWH } from './planner/ready-by';
+export * from './planner/replay';
+export * from './prices';
+export * from './schedule';
+export * from './solar/forecast';
+export * from './time';

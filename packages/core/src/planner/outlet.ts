@@ -1,0 +1,125 @@
+import type { Phases } from '@lowtide/contract';
+import { ceilAmps, chargerAmps, phasesDrawn, type Supply } from '../electricity';
+import { deliveredKwh, FRESH_MS } from '../metering/meter';
+import { sum } from '../numbers';
+import { ampsAt, changesIn, constant, highestOf, type Schedule } from '../schedule';
+import { cutAt, HOUR, SECOND } from '../time';
+import { fullnessOf, nudgeOf } from './car-state';
+import type { ChargerFacts, ConnectorFacts, LocationFacts } from './facts';
+
+/** How long anything waits for a charger's answer before the plan works around it. */
+export const PATIENCE_MS = 5 * SECOND;
+
+/**
+ * - `steered` follows the limits that it is sent.
+ * - `switched` takes no limit, and can only be started and stopped.
+ * - `fixed` is out of reach or disobeys, so the others get what it leaves.
+ */
+export type Control = 'steered' | 'switched' | 'fixed';
+
+/** A connector's facts, and what follows from them. */
+export interface Outlet extends ConnectorFacts {
+  charger: ChargerFacts;
+  /** Its place in the order of plugging in, with the empty ones last. */
+  arrival: number;
+  control: Control;
+  reachable: boolean;
+  faulted: boolean;
+  /** A car is plugged in, and the connector is in order. */
+  usable: boolean;
+  running: boolean;
+  phases: Phases;
+  chargerAmps: number;
+  /** What it counts for while it runs without a limit. */
+  unlimitedAmps: number;
+  deliveredKwh: number;
+}
+
+export function outletsOf({ chargers, supply }: LocationFacts, now: number): Outlet[] {
+  const since = ({ pluggedInAt }: ConnectorFacts) => pluggedInAt ?? Number.MAX_SAFE_INTEGER;
+  return chargers
+    .flatMap((charger) => charger.connectors.map((it) => outletOf(it, charger, supply, now)))
+    .sort((a, b) => since(a) - since(b))
+    .map((outlet, arrival) => ({ ...outlet, arrival }));
+}
+
+const isRunning = (connector: ConnectorFacts) =>
+  connector.transactionStartedAt !== null || connector.status === 'charging';
+
+function outletOf(
+  connector: ConnectorFacts,
+  charger: ChargerFacts,
+  supply: Supply,
+  now: number,
+): Omit<Outlet, 'arrival'> {
+  const { pendingAction, status, meter, startSetback } = connector;
+  const phasesOf = (it: ConnectorFacts) =>
+    phasesDrawn(supply, charger.maxKw, it.meter.takesPhases === 1 ? 1 : it.car?.phases);
+  const occupied = charger.connectors.filter((it) => it.pluggedInAt !== null);
+  const inUse = occupied.length > 0 ? occupied : charger.connectors;
+  const amps = chargerAmps(supply, charger.maxKw, inUse.some((it) => phasesOf(it) === 3) ? 3 : 1);
+  const reachable = charger.online && charger.linked;
+  const faulted = status === 'faulted' || charger.stationFaulted;
+  const fullness = fullnessOf(connector);
+  return {
+    ...connector,
+    charger,
+    // A Start counts while it is on its way, and is forgotten if it fails.
+    override: pendingAction?.byDriver ? pendingAction.kind : connector.override,
+    startSetback: (meter.drewAt ?? 0) > (startSetback?.at ?? 0) ? null : startSetback,
+    fullness,
+    nudgedAt: reachable ? nudgeOf({ ...connector, fullness }, now) : connector.nudgedAt,
+    control: reachable ? controlOf(connector, charger, now) : 'fixed',
+    reachable,
+    faulted,
+    usable: connector.pluggedInAt !== null && !faulted && status !== 'unavailable',
+    running: isRunning(connector),
+    phases: phasesOf(connector),
+    chargerAmps: amps,
+    unlimitedAmps: ceilAmps(Math.max(amps, meter.peakAmps)),
+    deliveredKwh: deliveredKwh(meter) + sinceLastReadingKwh(connector, now),
+  };
+}
+
+/** A profile for one transaction cannot be tried before there is one. */
+export const takesLimits = (connector: ConnectorFacts, charger: ChargerFacts) =>
+  charger.profileForm === 'transaction'
+    ? charger.formAcceptedAt !== null || connector.transactionStartedAt !== null
+    : charger.profileForm !== 'none';
+
+function controlOf(connector: ConnectorFacts, charger: ChargerFacts, now: number): Control {
+  const { limitSetback, pendingLimit, held, meter } = connector;
+  if (!takesLimits(connector, charger)) return 'switched';
+  if (limitSetback ?? (pendingLimit && now - pendingLimit.at >= PATIENCE_MS)) {
+    return held ? 'fixed' : 'switched';
+  }
+  return meter.overdraw ? 'fixed' : 'steered';
+}
+
+/** Without this, the end of the plan would move with the age of the last reading. */
+function sinceLastReadingKwh({ meter, held }: ConnectorFacts, now: number): number {
+  const { count, draw } = meter;
+  if (!count || !draw || now - count.at > FRESH_MS) return 0;
+  const offered = cutAt({ from: count.at, to: now }, changesIn([held ?? []])).filter(
+    (span) => !held || ampsAt(held, span.from) > 0,
+  );
+  return (draw.kw * sum(offered.map((span) => span.to - span.from))) / HOUR;
+}
+
+/** The most that the connector may draw at each instant from now on, if it is told nothing more. */
+export function mayDraw(outlet: Outlet, now: number): Schedule {
+  const { held, unanswered, pendingLimit, pendingAction, meter } = outlet;
+  const starting = pendingAction?.kind === 'start' && pendingAction.released;
+  const unlimited = constant(outlet.running || starting ? outlet.unlimitedAmps : 0);
+  if (!held && outlet.control !== 'steered') return unlimited;
+  const candidates = [
+    held,
+    unanswered,
+    pendingLimit?.schedule,
+    !held || meter.overdraw ? unlimited : null,
+  ];
+  return highestOf(
+    candidates.filter((it) => it != null),
+    now,
+  );
+}
