@@ -1,0 +1,97 @@
+/** One decision for one location: read the facts, ask the core, store what it says. */
+import { decide, ignoresItsLimits, type ConnectorDecision } from '@lowtide/core';
+import { and, eq, lte } from 'drizzle-orm';
+import { raiseAlerts } from '../alerts/raising';
+import { connectorsOf, stationsAt, type StationConnector } from '../chargers/stations';
+import { updateConnector } from '../chargers/updates';
+import { transact, type Context } from '../context';
+import { locations, type CommandRow } from '../db/schema';
+import { endSession } from '../sessions/lifecycle';
+import { deadlineOf, issueCommand, pendingCommands, PLANNER, releaseCommand } from './commands';
+import { chargerFacts, siteFacts } from './facts';
+import { settleCommand, tryNextForm } from './outcomes';
+
+/** Does nothing unless the pass is due, so that any number of processes may try. */
+export const runPass = (outside: Context, locationId: string) =>
+  transact(outside, async (context) => {
+    const { db, now } = context;
+    const isLocation = eq(locations.id, locationId);
+    const [location] = await db
+      .select()
+      .from(locations)
+      .where(and(isLocation, lte(locations.wakeAt, now())))
+      .for('no key update');
+    if (!location) return;
+
+    const stations = await stationsAt(context, locationId);
+    const connectors = connectorsOf(stations);
+    const pending = await withoutOverdue(
+      context,
+      connectors,
+      await pendingCommands(context, stations),
+    );
+    for (const station of stations) {
+      if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
+    }
+
+    const site = await siteFacts(context, location);
+    const decision = decide(
+      { ...site, chargers: stations.map((it) => chargerFacts(it, pending)) },
+      now(),
+    );
+    for (const connector of connectors) {
+      const own = decision.connectors.find(({ id }) => id === connector.id);
+      if (own) pending.push(...(await carryOut(context, connector, own, pending)));
+    }
+    await raiseAlerts(context, location, stations, decision.alerts);
+
+    const wakeAt = Math.min(decision.wakeAt ?? Infinity, ...pending.map(deadlineOf));
+    await db
+      .update(locations)
+      .set({ wakeAt: wakeAt === Infinity ? null : wakeAt })
+      .where(isLocation);
+  });
+
+async function withoutOverdue(
+  context: Context,
+  connectors: StationConnector[],
+  pending: CommandRow[],
+) {
+  const overdue = pending.filter((command) => deadlineOf(command) <= context.now());
+  for (const command of overdue) {
+    const connector = connectors.find(({ id }) => id === command.connectorId);
+    if (connector) await settleCommand(context, connector, command, 'timeout');
+  }
+  return pending.filter((command) => !overdue.includes(command));
+}
+
+/** Returns the commands that it issued. */
+async function carryOut(
+  context: Context,
+  connector: StationConnector,
+  decision: ConnectorDecision,
+  pending: CommandRow[],
+) {
+  const { limit, action, ...state } = decision;
+  const request = pending.find(
+    (command) => command.connectorId === connector.id && !command.released,
+  );
+  const issued: CommandRow[] = [];
+
+  await updateConnector(context, connector, state);
+  if (limit)
+    issued.push(
+      await issueCommand(context, connector, {
+        kind: 'setLimit',
+        schedule: limit,
+        requestedBy: PLANNER,
+      }),
+    );
+  if (action === 'done') {
+    if (request) await settleCommand(context, connector, request, 'accepted');
+    if (request?.kind === 'stop') await endSession(context, connector, 'Remote');
+  } else if (action && request) await releaseCommand(context, request);
+  else if (action)
+    issued.push(await issueCommand(context, connector, { kind: action, requestedBy: PLANNER }));
+  return issued;
+}

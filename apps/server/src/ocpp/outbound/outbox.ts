@@ -1,0 +1,123 @@
+/** Sends one charger its commands and its setup, one call at a time and the driver's first. */
+import { PATIENCE_MS, SECOND } from '@lowtide/core';
+import { RPCClient, RPCError } from 'ocpp-rpc';
+import pLimit from 'p-limit';
+import { findConnector } from '../../chargers/stations';
+import { changeStation, type ChargerRef } from '../../charging/changes';
+import { claimCommand, deadlineOf, PLANNER } from '../../charging/commands';
+import { settleCommand, type Outcome } from '../../charging/outcomes';
+import type { Context } from '../../context';
+import type { CommandRow } from '../../db/schema';
+import { lenient, word } from '../inbound/payloads';
+import { messageFor } from './messages';
+import { setUpCharger, type Ask } from './setup';
+
+const Answer = lenient({ status: word });
+
+/** A disconnect this soon after a setup step is put down to that step. */
+const AFTERSHOCK_MS = 3 * SECOND;
+
+class LinkLost extends Error {}
+
+export function createOutbox(
+  context: Context,
+  client: RPCClient,
+  charger: ChargerRef,
+  linkId: string,
+) {
+  const { now } = context;
+  const oneAtATime = pLimit(1);
+  const isOpen = () => client.state === RPCClient.OPEN;
+  let hasNews = false;
+  let inFlight: { command: CommandRow; abort: AbortController } | undefined;
+  let suspect: { step: string; until: number } | undefined;
+
+  async function send(command: CommandRow): Promise<Outcome> {
+    const connector = await findConnector(context, command.connectorId);
+    const message = connector && messageFor(command, connector, now());
+    const callTimeoutMs = deadlineOf(command) - now();
+    if (!message) return command.schedule ? 'timeout' : 'accepted';
+    if (callTimeoutMs <= 0) return 'timeout';
+
+    inFlight = { command, abort: new AbortController() };
+    try {
+      const answer = await client.call(...message, {
+        callTimeoutMs,
+        signal: inFlight.abort.signal,
+      });
+      return Answer.parse(answer).status?.toLowerCase() === 'accepted' ? 'accepted' : 'rejected';
+    } catch (error) {
+      return error instanceof RPCError ? 'rejected' : 'timeout';
+    } finally {
+      inFlight = undefined;
+    }
+  }
+
+  async function sendCommands(driversOnly: boolean) {
+    while (isOpen()) {
+      hasNews = false;
+      const command = await claimCommand(context, charger.id, linkId, driversOnly);
+      if (!command) return;
+      const outcome = await send(command);
+      // A driver's command gets its full time: the charger may yet come back and show that it obeyed.
+      if (outcome === 'timeout' && command.requestedBy !== PLANNER && now() < deadlineOf(command))
+        continue;
+      await changeStation(context, charger, async (inside, { connectors }) => {
+        const connector = connectors.find(({ id }) => id === command.connectorId);
+        if (connector) await settleCommand(inside, connector, command, outcome);
+      });
+    }
+  }
+
+  async function setUp() {
+    const unanswered = new Set<string>();
+    const ask: Ask = async (step, [action, payload]) => {
+      if (hasNews) await sendCommands(true);
+      if (!isOpen()) throw new LinkLost();
+      if (unanswered.has(action)) return undefined;
+      const answer = await client
+        .call(action, payload, { callTimeoutMs: PATIENCE_MS })
+        .catch((error: unknown) => {
+          if (!(error instanceof RPCError)) unanswered.add(action);
+        });
+      if (suspect?.until !== Infinity)
+        suspect = { step, until: unanswered.size > 0 ? Infinity : now() + AFTERSHOCK_MS };
+      return answer;
+    };
+    await setUpCharger(context, charger, ask).catch((error: unknown) => {
+      if (!(error instanceof LinkLost)) throw error;
+    });
+  }
+
+  // Not background work, which is waited for: a charger may take its time to answer.
+  const enqueue = (work: () => Promise<void>) =>
+    void oneAtATime(work).catch((err: unknown) =>
+      context.log.warn({ err }, 'A command could not be handled'),
+    );
+
+  function nudge() {
+    hasNews = true;
+    if (oneAtATime.pendingCount < 2) enqueue(() => sendCommands(false));
+  }
+
+  return {
+    nudge,
+    setUp() {
+      enqueue(setUp);
+      enqueue(() => sendCommands(false));
+    },
+    /** Stops waiting for an answer that is overdue, or that keeps a driver waiting. */
+    hurry: (driverWaits: boolean) => {
+      if (!inFlight) return;
+      const { command, abort } = inFlight;
+      const isInTheWay =
+        driverWaits &&
+        command.requestedBy === PLANNER &&
+        now() - (command.sentAt ?? 0) >= PATIENCE_MS;
+      if (isInTheWay || now() >= deadlineOf(command)) abort.abort();
+    },
+    /** The setup step to blame if the link drops now. */
+    suspectStep: () => (suspect && now() < suspect.until ? suspect.step : undefined),
+    drained: () => oneAtATime(() => undefined),
+  };
+}
