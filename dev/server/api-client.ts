@@ -1,0 +1,49 @@
+import type { SignedIn } from '@lowtide/contract';
+
+/** Calls the HTTP API as one user. `send` gives any reply; the others throw on a refusal. */
+export function apiClient(serverUrl: string, token?: string) {
+  async function send(method: string, path: string, payload?: unknown) {
+    const response = await fetch(serverUrl + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(payload !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(payload),
+    });
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await (isJson ? response.json() : response.text()),
+    };
+  }
+
+  const expecting =
+    (method: string) =>
+    async <Reply>(path: string, payload?: unknown) => {
+      const { status, body } = await send(method, path, payload);
+      if (status >= 400) throw new Error(`${method} ${path}: ${status} ${JSON.stringify(body)}`);
+      return body as Reply;
+    };
+
+  return {
+    token,
+    send,
+    get: expecting('GET'),
+    post: expecting('POST'),
+    put: expecting('PUT'),
+    patch: expecting('PATCH'),
+    delete: expecting('DELETE'),
+  };
+}
+
+export type ApiClient = ReturnType<typeof apiClient>;
+
+export async function signUp(
+  serverUrl: string,
+  account: { email: string; password: string; displayName?: string },
+) {
+  const { token, user } = await apiClient(serverUrl).post<SignedIn>('/auth/sign-up', account);
+  return { ...apiClient(serverUrl, token), ...account, user };
+}

@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+import { config as loadDotEnv } from 'dotenv';
+import pg from 'pg';
+
+loadDotEnv({ quiet: true });
+
+export const databaseUrl =
+  process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/lowtide_dev';
+
+const withName = (url: string, name: string) =>
+  Object.assign(new URL(url), { pathname: name }).href;
+const nameIn = (url: string) =>
+  pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+
+export async function runSql(connectionString: string, text: string, values?: unknown[]) {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000 });
+  try {
+    await client.connect();
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+const administer = (url: string, text: string) => runSql(withName(url, 'postgres'), text);
+
+const NO_SUCH_DATABASE = '3D000';
+
+export const ensureDatabase = (url: string) =>
+  runSql(url, 'select').catch((error: unknown) => {
+    if (error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)
+      return administer(url, `create database ${nameIn(url)}`);
+    throw error;
+  });
+
+/** An empty database on the same server, for one test or benchmark. */
+export async function scratchDatabase() {
+  const url = withName(databaseUrl, `lowtide_scratch_${randomBytes(6).toString('hex')}`);
+  await administer(url, `create database ${nameIn(url)}`);
+  return {
+    url,
+    drop: () => administer(url, `drop database ${nameIn(url)} with (force)`),
+    /** Cuts every connection and refuses new ones, or lets them in again. */
+    setReachable: async (reachable: boolean) => {
+      await administer(url, `alter database ${nameIn(url)} allow_connections ${String(reachable)}`);
+      if (reachable) return;
+      const name = pg.escapeLiteral(new URL(url).pathname.slice(1));
+      await administer(
+        url,
+        `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = ${name} and usename = user`,
+      );
+    },
+  };
+}

@@ -1,0 +1,110 @@
+/** A real server, database, mail server and price feed, on a clock that the test moves. */
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@lowtide/core';
+import { createLog } from '@lowtide/server/log';
+import { smtpMailer } from '@lowtide/server/mail/mailer';
+import { feedsAt } from '@lowtide/server/prices/feeds';
+import { startServer } from '@lowtide/server/server';
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished } from 'vitest';
+import { createHousehold } from './household';
+import { startSurroundings } from './surroundings';
+
+/** A time in Stockholm in winter, unless it names its own offset. */
+export const at = (time: string) => Date.parse(/Z|\+/.test(time) ? time : `${time}+01:00`);
+
+export async function createWorld({
+  start = '2027-01-12T18:10',
+  prices = (_at: number) => 100,
+  push = undefined as any,
+} = {}) {
+  let time = at(start);
+  let tick: () => Promise<unknown>;
+  const now = () => time;
+  const around = await startSurroundings(now, prices);
+  const logLines: string[] = [];
+
+  const boot = (port = 0) =>
+    startServer({
+      databaseUrl: around.database.url,
+      host: '127.0.0.1',
+      port,
+      publicUrl: 'https://lowtide.example',
+      trustProxy: 'loopback',
+      clock: { now, everySecond: (task) => ((tick = task), () => {}) },
+      log: createLog('warn', { write: (line) => logLines.push(line) }),
+      sendMail: smtpMailer(around.mailbox.url, 'lowtide@example.com'),
+      feeds: feedsAt(around.feed.settings),
+      push,
+    });
+
+  const world = {
+    ...around,
+    now,
+    logLines,
+    server: await boot(),
+    url: '',
+    chargers: [] as any[],
+    sampleSeconds: 300,
+    query: async (text: string) =>
+      (await world.server.context.db.execute(sql.raw(text))).rows as any[],
+    household: (options = {}) => createHousehold(world, options),
+
+    /** Returns once server and chargers have nothing more to say to each other. */
+    async settle() {
+      for (let round = 0; round < 5000; round++) {
+        await Promise.all(world.chargers.map((charger) => charger.tick()));
+        await tick();
+        await world.server.idle();
+        const listening = world.chargers.filter(
+          (it) => it.isConnected && !it.habits.ignoresCommands,
+        );
+        const ids = (chargers) => `'{${chargers.map((it) => it.options.ocppId)}}'`;
+        const [{ busy }] = await world.query(`select
+          exists (select from locations where wake_at <= '${new Date(time).toISOString()}')
+          or exists (select from chargers where link_id is not null and ocpp_id = any(${ids(world.chargers.filter((it) => !it.isConnected))}))
+          or exists (select from chargers where ocpp_id = any(${ids(listening)}) and (not configured or stray_profiles
+            or exists (select from commands where charger_id = chargers.id and status = 'pending' and released and (sent_at is null or sent_at = '${new Date(time).toISOString()}')))) as busy`);
+        if (!busy && world.chargers.every((charger) => charger.isIdle)) return;
+        await sleep(2);
+      }
+      throw new Error('The server and its chargers never came to rest.');
+    },
+
+    async runUntil(end: string | number, stepMs = 5 * MINUTE) {
+      await world.settle();
+      for (const until = typeof end === 'string' ? at(end) : end; time < until;) {
+        const [{ wake }] = await world.query(
+          `select date_part('epoch', min(wake_at)) * 1000 as wake from locations`,
+        );
+        time = Math.max(
+          time,
+          Math.min(until, Math.round(wake ?? until), (Math.floor(time / stepMs) + 1) * stepMs),
+        );
+        await world.settle();
+      }
+    },
+    runFor: (ms: number, stepMs?: number) => world.runUntil(time + ms, stepMs),
+
+    /** Moves the clock without letting anything act on it yet. */
+    jumpTo: (instant: number) => (time = instant),
+
+    async restart(whileDown = () => {}) {
+      await world.server.close();
+      whileDown();
+      await Promise.all(world.chargers.map((charger) => charger.tick()));
+      world.server = await boot(Number(new URL(world.url).port));
+      for (const charger of world.chargers) await charger.connect(world.url);
+      await world.settle();
+    },
+  };
+  world.url = world.server.url;
+  await world.settle();
+
+  onTestFinished(async () => {
+    await world.server.close();
+    await around.close();
+    expect(logLines.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
+  });
+  return world;
+}
