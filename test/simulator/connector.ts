@@ -20,6 +20,7 @@ export class SimulatedConnector {
   constructor(
     readonly number: number,
     private readonly maxAmps: number,
+    private readonly allOfCharger: () => SimulatedConnector[],
   ) {}
 
   private get periods() {
@@ -33,14 +34,22 @@ export class SimulatedConnector {
     return { amps: amps < 5.99 || !this.transaction ? 0 : Math.min(amps, this.maxAmps), phases };
   }
 
+  /** The connectors of one charger share its maximum. */
   drawAt(at: number) {
+    const { amps, phases } = this.demandAt(at);
+    const total = this.allOfCharger().reduce((sum, it) => sum + it.demandAt(at).amps, 0);
+    const drawn = amps * Math.min(1, this.maxAmps / total);
+    return { amps: drawn, phases, kw: (drawn * VOLTS * phases) / 1000 };
+  }
+
+  private demandAt(at: number) {
     const { car } = this;
     if (!car || car.asleep || car.roomKwh < 1e-6 || this.errorCode)
-      return { amps: 0, phases: 0, kw: 0 };
+      return { amps: 0, phases: 0 };
     const offer = this.offerAt(at);
     const phases = Math.min(car.phases, offer.phases);
     const amps = Math.min(offer.amps, (car.maxKw * 1000) / VOLTS / car.phases);
-    return { amps, phases, kw: (amps * VOLTS * phases) / 1000 };
+    return { amps, phases };
   }
 
   statusAt(at: number) {

@@ -52,7 +52,7 @@ export async function createWorld({
 
     /** Returns once server and chargers have nothing more to say to each other. */
     async settle() {
-      for (let round = 0; round < 5000; round++) {
+      for (const deadline = Date.now() + 15_000; Date.now() < deadline; ) {
         await Promise.all(world.chargers.map((charger) => charger.tick()));
         await tick();
         await world.server.idle();
@@ -60,15 +60,19 @@ export async function createWorld({
           (it) => it.isConnected && !it.habits.ignoresCommands,
         );
         const ids = (chargers) => `'{${chargers.map((it) => it.options.ocppId)}}'`;
+        const instant = `'${new Date(time).toISOString()}'`;
+        const pending = `select from commands where charger_id = chargers.id and status = 'pending' and released`;
+        // A command sent earlier was ignored, and holds up those behind it until time passes.
         const [{ busy }] = await world.query(`select
-          exists (select from locations where wake_at <= '${new Date(time).toISOString()}')
+          exists (select from locations where wake_at <= ${instant})
           or exists (select from chargers where link_id is not null and ocpp_id = any(${ids(world.chargers.filter((it) => !it.isConnected))}))
-          or exists (select from chargers where ocpp_id = any(${ids(listening)}) and (not configured or stray_profiles
-            or exists (select from commands where charger_id = chargers.id and status = 'pending' and released and (sent_at is null or sent_at = '${new Date(time).toISOString()}')))) as busy`);
+          or exists (select from chargers where ocpp_id = any(${ids(listening)})
+            and not exists (${pending} and sent_at < ${instant})
+            and (not configured or stray_profiles = 'clearNow' or exists (${pending}))) as busy`);
         if (!busy && world.chargers.every((charger) => charger.isIdle)) return;
         await sleep(2);
       }
-      throw new Error('The server and its chargers never came to rest.');
+      throw new Error(`The server and its chargers never came to rest. ${logLines[0] ?? ''}`);
     },
 
     async runUntil(end: string | number, stepMs = 5 * MINUTE) {

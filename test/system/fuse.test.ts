@@ -45,6 +45,7 @@ test.each(seeds)('the draw stays within the fuse, whatever happens (seed %i)', a
   const world = await createWorld({ start: '2027-01-12T23:00', prices: nightPrices });
   const home = await world.household({ mainFuseAmps: 20 });
   const chargers = [await home.addCharger({ maxKw: 22 }), await home.addCharger({ maxKw: 11 })];
+  chargers[0].plugIn(1);
   await home.choose({ mode: 'immediate' });
 
   // A smaller fuse binds once every charger has been able to hear of it.

@@ -13,6 +13,7 @@ import { at } from '../support/world';
 
 test('a whole night: plugged in at 18:10, charged in the two cheapest hours, ready by 07:00', async () => {
   const { world, home, charger } = await evening({ strategy: readyBy7() });
+  const writesAtPairing = profilesOf(charger).length;
   charger.plugIn(1, { maxKw: 10 });
   await world.settle();
   expect(await charger.shown()).toMatchObject({
@@ -49,7 +50,7 @@ test('a whole night: plugged in at 18:10, charged in the two cheapest hours, rea
     },
   ]);
   expect(callsOf(charger, 'RemoteStopTransaction')).toEqual([]);
-  expect(profilesOf(charger).length).toBeLessThanOrEqual(6);
+  expect(profilesOf(charger).length - writesAtPairing).toBeLessThanOrEqual(4);
 });
 
 test.each([

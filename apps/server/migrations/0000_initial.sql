@@ -68,7 +68,7 @@ CREATE TABLE "chargers" (
 	"fault_since" timestamp with time zone,
 	"configured" boolean DEFAULT false NOT NULL,
 	"skipped_steps" text[] DEFAULT '{}' NOT NULL,
-	"stray_profiles" boolean DEFAULT true NOT NULL,
+	"stray_profiles" text DEFAULT 'clearNow',
 	"profile_form" text DEFAULT 'absolute' NOT NULL,
 	"form_accepted_at" timestamp with time zone,
 	"watts_only" boolean DEFAULT false NOT NULL,

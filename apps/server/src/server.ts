@@ -66,10 +66,11 @@ export async function startServer(options: ServerOptions) {
   const live = serveLiveEvents(context, app.server, news);
   const chargers = serveChargers(context, app.server, news);
 
+  const startedAt = now();
   let purgeAt = 0;
   /** Does whatever time has made due, and picks up what a lost message or a dead process left. */
   async function tick() {
-    await updatePresence(context, chargers.heard());
+    await updatePresence(context, chargers.heard(), startedAt);
     await wakeOverdue(context);
     await chargers.checkOutboxes();
     poller.poll();

@@ -80,6 +80,6 @@ export function nextLocalTime(after: number, timeZone: string, time: string): nu
   return today > after ? today : atLocalTime(after, timeZone, time, 1);
 }
 
-/** How long to wait after the given number of failures in a row: 30 s, doubling up to `longest`. */
-export const backOffMs = (failures: number, longest = HOUR) =>
-  Math.min(longest, 15 * SECOND * 2 ** failures);
+/** How long to wait after the given number of failures in a row: 30 s, doubling up to 15 minutes. */
+export const backOffMs = (failures: number) =>
+  Math.min(15 * MINUTE, 15 * SECOND * 2 ** failures);

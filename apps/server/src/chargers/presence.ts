@@ -10,7 +10,11 @@ export const HEARTBEAT_SECONDS = 60;
 const OFFLINE_AFTER_MS = 3 * HEARTBEAT_SECONDS * SECOND;
 
 /** Stores when chargers were last heard from, and notes which have gone silent or come back. */
-export async function updatePresence(context: Context, heard: { id: string; at: number }[]) {
+export async function updatePresence(
+  context: Context,
+  heard: { id: string; at: number }[],
+  listeningSince: number,
+) {
   const { db, now } = context;
   if (heard.length > 0) {
     const rows = JSON.stringify(heard.map(({ id, at }) => ({ id, at: toIso(at) })));
@@ -21,6 +25,8 @@ export async function updatePresence(context: Context, heard: { id: string; at: 
   }
 
   const silentSince = now() - OFFLINE_AFTER_MS;
+  // Silence while the server itself was away is not the charger's.
+  if (silentSince < listeningSince) return;
   const changed = await db
     .select({ id: chargers.id, locationId: chargers.locationId })
     .from(chargers)

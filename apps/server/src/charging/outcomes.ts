@@ -79,7 +79,7 @@ async function settleLimit(
 }
 
 /** Until it accepts a limit again, the charger counts as having none. */
-export async function forgetLimits(context: Context, { connectors }: Station) {
+async function forgetLimits(context: Context, { connectors }: Station) {
   for (const connector of connectors) {
     await updateConnector(context, connector, {
       held: null,
@@ -96,11 +96,19 @@ export async function tryNextForm(context: Context, station: Station) {
   await updateStation(context, station, {
     profileForm,
     formAcceptedAt: null,
-    strayProfiles: profileForm === 'none',
+    strayProfiles: profileForm === 'none' ? 'clearWhenSafe' : null,
   });
   await withdrawUnsent(context, station.id);
   await forgetLimits(context, station);
-  if (station.strayProfiles) context.announce({ about: 'setup', chargerId: station.id });
+}
+
+/**
+ * A profile for one transaction can only be tried on a charger that the fuse lets start without a
+ * limit. So that a spell of refusals does not shut the others out for good, each car starts afresh.
+ */
+export async function retryFirstForm(context: Context, station: Station) {
+  if (station.profileForm === 'transaction' && station.formAcceptedAt === null)
+    await updateStation(context, station, { profileForm: 'absolute' });
 }
 
 /** A transaction that starts or stops answers the command for it, even if the reply was lost. */

@@ -3,7 +3,7 @@ import { decide, ignoresItsLimits, type ConnectorDecision } from '@lowtide/core'
 import { and, eq, lte } from 'drizzle-orm';
 import { raiseAlerts } from '../alerts/raising';
 import { connectorsOf, stationsAt, type StationConnector } from '../chargers/stations';
-import { updateConnector } from '../chargers/updates';
+import { updateConnector, updateStation } from '../chargers/updates';
 import { transact, type Context } from '../context';
 import { locations, type CommandRow } from '../db/schema';
 import { endSession } from '../sessions/lifecycle';
@@ -42,6 +42,11 @@ export const runPass = (outside: Context, locationId: string) =>
     for (const connector of connectors) {
       const own = decision.connectors.find(({ id }) => id === connector.id);
       if (own) pending.push(...(await carryOut(context, connector, own, pending)));
+    }
+    for (const station of stations) {
+      if (station.strayProfiles !== 'clearWhenSafe' || !decision.safeUnlimited.includes(station.id)) continue;
+      await updateStation(context, station, { strayProfiles: 'clearNow' });
+      context.announce({ about: 'setup', chargerId: station.id });
     }
     await raiseAlerts(context, location, stations, decision.alerts);
 

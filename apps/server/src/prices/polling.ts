@@ -3,7 +3,6 @@ import {
   DAY,
   floorTo,
   HOUR,
-  MINUTE,
   nextPublication,
   publishedUntil,
   marketMidnight,
@@ -25,7 +24,6 @@ import {
 import { spotPrices } from './store';
 
 const RATES_EVERY_MS = 3 * HOUR;
-const LONGEST_BACK_OFF_MS = 15 * MINUTE;
 const BACKFILL_MS = 31 * DAY;
 
 export async function createPoller(context: Context, feeds: Feeds) {
@@ -61,7 +59,7 @@ export async function createPoller(context: Context, feeds: Feeds) {
   }
 
   async function run({ subject, misses }: Poll) {
-    let retryAt = now() + backOffMs(misses + 1, LONGEST_BACK_OFF_MS);
+    let retryAt = now() + backOffMs(misses + 1);
     const nextAt = await (subject === RATES ? fetchRates() : fetchArea(subject)).catch(
       async (err: unknown) => {
         log.warn({ err, subject }, 'A feed could not be read');

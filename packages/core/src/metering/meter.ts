@@ -46,7 +46,7 @@ export interface MeterSetting {
 }
 
 /** An older reading comes from an offline queue and says nothing about the present. */
-export const FRESH_MS = 5 * MINUTE;
+const FRESH_MS = 5 * MINUTE;
 /** Time for charger and car to follow a lower limit. */
 export const OBEY_MS = 15 * SECOND;
 /** Time for a car to ramp up to a higher one. */

@@ -1,5 +1,6 @@
 import type { Plan } from '@lowtide/contract';
 import { sum } from '../numbers';
+import { TARGET_TOLERANCE_KWH } from '../planner/ready-by';
 import { fromIsoSpan, HOUR, overlapMs } from '../time';
 import { deliveredKwh, type Meter } from './meter';
 
@@ -15,9 +16,11 @@ export function upsetsPlan(
   if (before.overdraw ?? after.overdraw) return true;
   if (before.takesPhases !== after.takesPhases || before.takesKw !== after.takesKw) return true;
   if (after.peakAmps > before.peakAmps + 0.5) return true;
-  if (!plan.target || !after.count) return false;
+  // Readings from an offline queue leave the draw as it was. The first fresh one is judged.
+  if (!after.count || after.draw === before.draw) return false;
 
   const gainedKwh = deliveredKwh(after) - plannedFromKwh;
+  if (!plan.target) return gainedKwh < -TARGET_TOLERANCE_KWH;
   const past = { from: 0, to: after.count.at };
   const dueKwh = sum(
     plan.slots.map((slot) => (slot.kw * overlapMs(fromIsoSpan(slot), past)) / HOUR),

@@ -52,17 +52,17 @@ export function orderAction(outlet: Outlet, intent: Intent, situation: Situation
     : null;
 }
 
-function mayStart(
-  outlet: Outlet,
-  { chargesNow }: Intent,
-  { outlets, supply, now }: Situation,
-): boolean {
-  if (outlet.control === 'switched') {
-    const others = outlets
-      .filter((it) => it !== outlet)
-      .map((it) => ({ outlet: it, schedule: mayDraw(it, now) }));
-    return chargesNow && fitsUnlimited(outlet, usesAt(others, now), supply);
-  }
+/** Whether the fuse holds if the connector runs with no limit, beside all that the others may draw. */
+export function bearsUnlimited(outlet: Outlet, { outlets, supply, now }: Situation): boolean {
+  const others = outlets
+    .filter((it) => it !== outlet)
+    .map((it) => ({ outlet: it, schedule: mayDraw(it, now) }));
+  return fitsUnlimited(outlet, usesAt(others, now), supply);
+}
+
+function mayStart(outlet: Outlet, { chargesNow }: Intent, situation: Situation): boolean {
+  const { now } = situation;
+  if (outlet.control === 'switched') return chargesNow && bearsUnlimited(outlet, situation);
   if (outlet.charger.zeroEndsTransaction)
     return chargesNow && (!outlet.held || ampsAt(outlet.held, now) > 0);
   // With the plan on the charger, an open transaction lets the night go on without the server.

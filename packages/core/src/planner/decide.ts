@@ -2,7 +2,7 @@ import type { Plan } from '@lowtide/contract';
 import { OBEY_MS } from '../metering/meter';
 import { changesIn, stepAt, type Schedule } from '../schedule';
 import { floorTo, HOUR, SECOND } from '../time';
-import { orderAction, UNPLUG_GRACE_MS, type ActionOrder } from './action-orders';
+import { bearsUnlimited, orderAction, UNPLUG_GRACE_MS, type ActionOrder } from './action-orders';
 import { chargerAlerts, connectorAlerts, OFFLINE_ALERT_MS, type RaisedAlert } from './alerts';
 import { ASLEEP_AFTER_NUDGE_MS, nudgeDueAt } from './car-state';
 import type { ChargerFacts, ConnectorFacts, LocationFacts } from './facts';
@@ -30,6 +30,8 @@ export interface ConnectorDecision extends Pick<
 export interface Decision {
   connectors: ConnectorDecision[];
   alerts: RaisedAlert[];
+  /** The chargers that take no limit and that the fuse can bear without one now. */
+  safeUnlimited: string[];
   /** When to decide again if no fact changes before; null if time alone changes nothing. */
   wakeAt: number | null;
 }
@@ -59,6 +61,7 @@ export function decide(facts: LocationFacts, now: number): Decision {
   const wanted = new Map([...(hoped ? schedulesOf(hoped) : []), ...schedulesOf(timetable)]);
   const limits = orderLimits(outlets, wanted, supply, now);
 
+  const situation = { outlets, limits, supply, now };
   const decided = outlets.map((outlet) => {
     const own = outlet.control === 'fixed' && hoped ? hoped : timetable;
     const shares = own.periods.map((period) => shareOf(outlet, period.shares));
@@ -73,7 +76,7 @@ export function decide(facts: LocationFacts, now: number): Decision {
       plannedFromKwh: outlet.deliveredKwh,
       ...allocationOf(outlet, timetable),
       limit: limits.writes.get(outlet.id) ?? null,
-      action: orderAction(outlet, intent, { outlets, limits, supply, now }),
+      action: orderAction(outlet, intent, situation),
     };
     return { decision, alerts: connectorAlerts(outlet, plan, facts, now) };
   });
@@ -91,6 +94,10 @@ export function decide(facts: LocationFacts, now: number): Decision {
       ...facts.chargers.flatMap((it) => chargerAlerts(it, now)),
       ...decided.flatMap((it) => it.alerts),
     ],
+    safeUnlimited: facts.chargers
+      .filter((charger) => charger.profileForm === 'none')
+      .filter((charger) => outlets.every((it) => it.charger !== charger || !it.running || bearsUnlimited(it, situation)))
+      .map(({ id }) => id),
     wakeAt: moments.length > 0 ? Math.min(...moments) : null,
   };
 }

@@ -1,11 +1,12 @@
 import type { Phases } from '@lowtide/contract';
 import { ceilAmps, chargerAmps, phasesDrawn, type Supply } from '../electricity';
-import { deliveredKwh, FRESH_MS } from '../metering/meter';
+import { deliveredKwh } from '../metering/meter';
 import { sum } from '../numbers';
-import { ampsAt, changesIn, constant, highestOf, type Schedule } from '../schedule';
-import { cutAt, HOUR, SECOND } from '../time';
+import { changesIn, constant, highestOf, stepAt, type Schedule } from '../schedule';
+import { cutAt, HOUR, SECOND, type Interval } from '../time';
 import { fullnessOf, nudgeOf } from './car-state';
 import type { ChargerFacts, ConnectorFacts, LocationFacts } from './facts';
+import { powerAt } from './sharing';
 
 /** How long anything waits for a charger's answer before the plan works around it. */
 export const PATIENCE_MS = 5 * SECOND;
@@ -77,7 +78,7 @@ function outletOf(
     phases: phasesOf(connector),
     chargerAmps: amps,
     unlimitedAmps: ceilAmps(Math.max(amps, meter.peakAmps)),
-    deliveredKwh: deliveredKwh(meter) + sinceLastReadingKwh(connector, now),
+    deliveredKwh: deliveredKwh(meter) + sinceLastReadingKwh(connector, charger, supply, now),
   };
 }
 
@@ -96,14 +97,29 @@ function controlOf(connector: ConnectorFacts, charger: ChargerFacts, now: number
   return meter.overdraw ? 'fixed' : 'steered';
 }
 
-/** Without this, the end of the plan would move with the age of the last reading. */
-function sinceLastReadingKwh({ meter, held }: ConnectorFacts, now: number): number {
+/**
+ * What the car is taken to have drawn since its last reading, until the next one tells. Without it
+ * a plan would start over after an outage, before the charger's queue has shown what was delivered.
+ */
+function sinceLastReadingKwh(
+  connector: ConnectorFacts,
+  charger: ChargerFacts,
+  supply: Supply,
+  now: number,
+): number {
+  const { meter, held, status, statusAt } = connector;
   const { count, draw } = meter;
-  if (!count || !draw || now - count.at > FRESH_MS) return 0;
-  const offered = cutAt({ from: count.at, to: now }, changesIn([held ?? []])).filter(
-    (span) => !held || ampsAt(held, span.from) > 0,
-  );
-  return (draw.kw * sum(offered.map((span) => span.to - span.from))) / HOUR;
+  if (!count) return 0;
+  // A charger last known to be paused may have run its whole schedule since.
+  const followsSchedule = status === 'charging' || status === 'suspendedByCharger';
+  const to = followsSchedule ? now : Math.min(now, statusAt);
+  const kwhIn = (span: Interval) => {
+    const limit = held && stepAt(held, span.from);
+    const isMeasured = !limit || (draw && limit.from <= draw.at && limit.amps > 0);
+    const kw = isMeasured ? (draw?.kw ?? 0) : powerAt({ ...connector, charger }, limit, supply);
+    return (kw * (span.to - span.from)) / HOUR;
+  };
+  return sum(cutAt({ from: count.at, to }, changesIn([held ?? []])).map(kwhIn));
 }
 
 /** The most that the connector may draw at each instant from now on, if it is told nothing more. */

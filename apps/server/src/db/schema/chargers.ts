@@ -48,8 +48,8 @@ export const chargers = pgTable(
     configured: boolean().notNull().default(false),
     /** Setup steps that it once left unanswered or dropped the link after. */
     skippedSteps: text().array().notNull().default([]),
-    /** It may hold profiles that Lowtide does not count on. */
-    strayProfiles: boolean().notNull().default(true),
+    /** It may hold profiles that Lowtide does not count on; this says when to clear them. */
+    strayProfiles: text().$type<'clearNow' | 'clearWhenSafe'>().default('clearNow'),
     profileForm: text().$type<ProfileForm>().notNull().default('absolute'),
     formAcceptedAt: instant(),
     wattsOnly: boolean().notNull().default(false),

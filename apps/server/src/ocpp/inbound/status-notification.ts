@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { StationConnector } from '../../chargers/stations';
 import { updateConnector, updateMeter, updateStation } from '../../chargers/updates';
 import { changeStation } from '../../charging/changes';
+import { retryFirstForm } from '../../charging/outcomes';
 import type { Context } from '../../context';
 import { transactions } from '../../db/schema';
 import { blameFault, endSession, unplug } from '../../sessions/lifecycle';
@@ -76,6 +77,7 @@ async function changeStatus(
   // Finishing can also be a cable left in the charger, so it never starts a plug-in, but for the first sight.
   const hasCar =
     inTransaction || status === 'preparing' || (status === 'finishing' && connector.statusAt === 0);
+  if (hasCar && connector.pluggedInAt === null) await retryFirstForm(context, connector.station);
   await updateConnector(context, connector, {
     status,
     statusAt: status === connector.status && status !== 'available' ? connector.statusAt : at,

@@ -29,11 +29,12 @@ const Configuration = lenient({
 
 export async function setUpCharger(context: Context, charger: ChargerRef, send: Ask) {
   const station = await findCharger(context, charger.id);
-  if (!station || (station.configured && !station.strayProfiles)) return;
+  const clears = station?.strayProfiles === 'clearNow';
+  if (!station || (station.configured && !clears)) return;
   const ask: Ask = async (step, message) =>
     station.skippedSteps.includes(step) ? undefined : send(step, message);
 
-  if (station.strayProfiles) await ask('clear profiles', ['ClearChargingProfile', {}]);
+  if (clears) await ask('clear profiles', ['ClearChargingProfile', {}]);
   const learnt = station.configured ? {} : await readAbilities(ask);
   if (!station.configured) {
     // A charger that has never booted here has not been told how often to report.
@@ -46,7 +47,7 @@ export async function setUpCharger(context: Context, charger: ChargerRef, send: 
   }
 
   const { connectors } = await changeStation(context, charger, async (inside, current) => {
-    await updateStation(inside, current, { ...learnt, configured: true, strayProfiles: false });
+    await updateStation(inside, current, { ...learnt, configured: true, ...(clears && { strayProfiles: null }) });
     await withdrawUnsent(inside, charger.id);
     return current;
   });
