@@ -44,7 +44,8 @@ export class SimulatedCharger {
     this.time = options.now();
     this.connectors = Array.from(
       { length: connectors },
-      (_, index) => new SimulatedConnector(index + 1, (maxKw * 1000) / VOLTS / 3, () => this.connectors),
+      (_, index) =>
+        new SimulatedConnector(index + 1, (maxKw * 1000) / VOLTS / 3, () => this.connectors),
     );
   }
 

@@ -44,8 +44,7 @@ export class SimulatedConnector {
 
   private demandAt(at: number) {
     const { car } = this;
-    if (!car || car.asleep || car.roomKwh < 1e-6 || this.errorCode)
-      return { amps: 0, phases: 0 };
+    if (!car || car.asleep || car.roomKwh < 1e-6 || this.errorCode) return { amps: 0, phases: 0 };
     const offer = this.offerAt(at);
     const phases = Math.min(car.phases, offer.phases);
     const amps = Math.min(offer.amps, (car.maxKw * 1000) / VOLTS / car.phases);

@@ -8,11 +8,24 @@ import { createWorld } from './world';
 
 export const IDENTITY = { chargePointVendor: 'Examplevolt', chargePointModel: 'Home-11' };
 
-export const wh = (value, more = {}) => ({ value: String(value), measurand: 'Energy.Active.Import.Register', unit: 'Wh', ...more });
-export const watts = (value, more = {}) => ({ value: String(value), measurand: 'Power.Active.Import', unit: 'W', ...more });
+export const wh = (value, more = {}) => ({
+  value: String(value),
+  measurand: 'Energy.Active.Import.Register',
+  unit: 'Wh',
+  ...more,
+});
+export const watts = (value, more = {}) => ({
+  value: String(value),
+  measurand: 'Power.Active.Import',
+  unit: 'W',
+  ...more,
+});
 
 /** `answer` gives a payload, or the whole text of a frame, or null to say nothing. */
-export async function openWire(url: string, { protocols = ['ocpp1.6'], answer, ...options }: any = {}) {
+export async function openWire(
+  url: string,
+  { protocols = ['ocpp1.6'], answer, ...options }: any = {},
+) {
   const socket = new WebSocket(url.replace(/^http/, 'ws'), protocols, options);
   const waiting = new Map();
   const received: any[] = [];
@@ -22,7 +35,12 @@ export async function openWire(url: string, { protocols = ['ocpp1.6'], answer, .
     const [action, payload] = rest;
     received.push({ action, payload });
     const reply = answer?.(action, payload, id);
-    if (reply !== null) socket.send(typeof reply === 'string' ? reply : JSON.stringify([3, id, reply ?? { status: 'Accepted' }]));
+    if (reply !== null)
+      socket.send(
+        typeof reply === 'string'
+          ? reply
+          : JSON.stringify([3, id, reply ?? { status: 'Accepted' }]),
+      );
   });
   await once(socket, 'open');
   socket.on('error', () => {});
@@ -63,21 +81,47 @@ export async function wiredCharger(world, home, { maxKw = 11.04, ...defaults }: 
       return answer;
     },
     status: (second: number, status: string, more = {}) =>
-      box.say(second, 'StatusNotification', { connectorId: 1, errorCode: 'NoError', status, timestamp: time(second), ...more }),
+      box.say(second, 'StatusNotification', {
+        connectorId: 1,
+        errorCode: 'NoError',
+        status,
+        timestamp: time(second),
+        ...more,
+      }),
     async boot(second = 0, status = 'Available', options = {}) {
       await box.connect(options);
       await box.say(second, 'BootNotification', IDENTITY);
       await box.status(second, status);
     },
     async start(second: number, meterStart: number, more = {}) {
-      const answer = await box.say(second, 'StartTransaction', { connectorId: 1, idTag: 'HOME', meterStart, timestamp: time(second), ...more });
+      const answer = await box.say(second, 'StartTransaction', {
+        connectorId: 1,
+        idTag: 'HOME',
+        meterStart,
+        timestamp: time(second),
+        ...more,
+      });
       box.transactionId = answer.transactionId;
       return answer;
     },
-    sample: (second: number, sampledValue: object[], { timestamp = time(second), ...more }: any = {}) =>
-      box.say(second, 'MeterValues', { connectorId: 1, transactionId: box.transactionId, meterValue: [{ timestamp, sampledValue }], ...more }),
+    sample: (
+      second: number,
+      sampledValue: object[],
+      { timestamp = time(second), ...more }: any = {},
+    ) =>
+      box.say(second, 'MeterValues', {
+        connectorId: 1,
+        transactionId: box.transactionId,
+        meterValue: [{ timestamp, sampledValue }],
+        ...more,
+      }),
     stop: (second: number, meterStop: number, more = {}) =>
-      box.say(second, 'StopTransaction', { transactionId: box.transactionId, meterStop, timestamp: time(second), ...more }),
+      box.say(second, 'StopTransaction', {
+        transactionId: box.transactionId,
+        meterStop,
+        timestamp: time(second),
+        ...more,
+      }),
 
     async view() {
       await world.settle();
@@ -86,7 +130,11 @@ export async function wiredCharger(world, home, { maxKw = 11.04, ...defaults }: 
     shown: async () => (await box.view()).connectors[0],
     /** Waits for a call from the server, and gives its payload. */
     hears: async (action: string, matches: any = () => true) =>
-      (await eventually(() => box.wire.received.find((it) => it.action === action && matches(it.payload)))).payload,
+      (
+        await eventually(() =>
+          box.wire.received.find((it) => it.action === action && matches(it.payload)),
+        )
+      ).payload,
   };
   return box;
 }

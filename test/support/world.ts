@@ -52,7 +52,7 @@ export async function createWorld({
 
     /** Returns once server and chargers have nothing more to say to each other. */
     async settle() {
-      for (const deadline = Date.now() + 15_000; Date.now() < deadline; ) {
+      for (const deadline = Date.now() + 15_000; Date.now() < deadline;) {
         await Promise.all(world.chargers.map((charger) => charger.tick()));
         await tick();
         await world.server.idle();

@@ -81,5 +81,4 @@ export function nextLocalTime(after: number, timeZone: string, time: string): nu
 }
 
 /** How long to wait after the given number of failures in a row: 30 s, doubling up to 15 minutes. */
-export const backOffMs = (failures: number) =>
-  Math.min(15 * MINUTE, 15 * SECOND * 2 ** failures);
+export const backOffMs = (failures: number) => Math.min(15 * MINUTE, 15 * SECOND * 2 ** failures);

@@ -31,9 +31,15 @@ test('the first form is a default profile at level 0, absolute, in amps and back
   expect(profilesOf(setup.charger).at(-1)).toMatchObject({
     chargingProfilePurpose: 'TxDefaultProfile',
     chargingProfileKind: 'Absolute',
-    chargingSchedule: { chargingRateUnit: 'A', startSchedule: '2027-01-12T17:09:00.000Z', chargingSchedulePeriod: [{ limit: 10 }] },
+    chargingSchedule: {
+      chargingRateUnit: 'A',
+      startSchedule: '2027-01-12T17:09:00.000Z',
+      chargingSchedulePeriod: [{ limit: 10 }],
+    },
   });
-  expect(callsOf(setup.charger, 'RemoteStartTransaction')).toEqual([{ connectorId: 1, idTag: 'LOWTIDE' }]);
+  expect(callsOf(setup.charger, 'RemoteStartTransaction')).toEqual([
+    { connectorId: 1, idTag: 'LOWTIDE' },
+  ]);
 });
 
 test('a day of alternating hours fits 16 periods and 25 writes', async () => {
@@ -41,7 +47,8 @@ test('a day of alternating hours fits 16 periods and 25 writes', async () => {
     {
       sampleSeconds: 900,
       configuration: { ChargingScheduleMaxPeriods: '' },
-      refusesProfile: (it) => it.chargingProfileKind !== 'Absolute' || it.transactionId || periodsOf(it).length > 16,
+      refusesProfile: (it) =>
+        it.chargingProfileKind !== 'Absolute' || it.transactionId || periodsOf(it).length > 16,
     },
     { prices: (at) => ((at / HOUR) % 2 ? 10 : 100), strategy: underLimit },
   );
@@ -51,10 +58,26 @@ test('a day of alternating hours fits 16 periods and 25 writes', async () => {
 });
 
 test.each([
-  { habit: 'ignoresProfile', flaw: { chargingProfileKind: 'Absolute' }, cure: { chargingProfileKind: 'Relative' } },
-  { habit: 'refusesProfile', flaw: { chargingProfileKind: 'Absolute' }, cure: { chargingProfileKind: 'Relative' } },
-  { habit: 'ignoresProfile', flaw: { chargingProfilePurpose: 'TxDefaultProfile' }, cure: { chargingProfilePurpose: 'TxProfile' } },
-  { habit: 'refusesProfile', flaw: { chargingProfilePurpose: 'TxDefaultProfile' }, cure: { chargingProfilePurpose: 'TxProfile' } },
+  {
+    habit: 'ignoresProfile',
+    flaw: { chargingProfileKind: 'Absolute' },
+    cure: { chargingProfileKind: 'Relative' },
+  },
+  {
+    habit: 'refusesProfile',
+    flaw: { chargingProfileKind: 'Absolute' },
+    cure: { chargingProfileKind: 'Relative' },
+  },
+  {
+    habit: 'ignoresProfile',
+    flaw: { chargingProfilePurpose: 'TxDefaultProfile' },
+    cure: { chargingProfilePurpose: 'TxProfile' },
+  },
+  {
+    habit: 'refusesProfile',
+    flaw: { chargingProfilePurpose: 'TxDefaultProfile' },
+    cure: { chargingProfilePurpose: 'TxProfile' },
+  },
 ])('a charger that $habit with $flaw gets $cure from then on', async ({ habit, flaw, cure }) => {
   const [[key, value]] = Object.entries(flaw);
   const setup = await pluggedInto({ [habit]: (profile) => profile[key] === value });
@@ -71,7 +94,10 @@ test.each([
 
 test('where a limit of 0 W ends the transaction, the session goes on in a second one', async () => {
   const { world, home, charger } = await pluggedInto(
-    { zeroEndsTransaction: true, configuration: { ChargingScheduleAllowedChargingRateUnit: 'power' } },
+    {
+      zeroEndsTransaction: true,
+      configuration: { ChargingScheduleAllowedChargingRateUnit: 'power' },
+    },
     { start: '2027-01-12T19:30', prices: twoCheapSpells, strategy: underLimit },
   );
   await world.runUntil('2027-01-12T21:30', 10 * MINUTE);
@@ -83,13 +109,22 @@ test('where a limit of 0 W ends the transaction, the session goes on in a second
 });
 
 test.each([
-  { name: 'lists no smart charging', habits: { configuration: { SupportedFeatureProfiles: 'Core, Reservation' } } },
+  {
+    name: 'lists no smart charging',
+    habits: { configuration: { SupportedFeatureProfiles: 'Core, Reservation' } },
+  },
   { name: 'refuses every profile', habits: { refusesProfile: () => true } },
 ])('a charger that $name is stopped and started, within one session', async ({ habits }) => {
-  const { world, home, charger } = await pluggedInto(habits, { prices: twoCheapSpells, strategy: underLimit });
+  const { world, home, charger } = await pluggedInto(habits, {
+    prices: twoCheapSpells,
+    strategy: underLimit,
+  });
   await world.runUntil('2027-01-12T21:30', 10 * MINUTE);
   expect(chargedDuring(charger)).toEqual(['19:00–20:00', '21:00–21:30']);
-  expect(await charger.view()).toMatchObject({ supports: { powerLimit: false }, connectors: [{ allocatedAmps: 16 }] });
+  expect(await charger.view()).toMatchObject({
+    supports: { powerLimit: false },
+    connectors: [{ allocatedAmps: 16 }],
+  });
   expect(await home.sessions()).toMatchObject([{ status: 'active', energyKwh: 16.56 }]);
 });
 
@@ -101,7 +136,10 @@ test('after a spell of refusals, the next car gets limits again', async () => {
   });
   charger.plugIn(1);
   await world.runFor(MINUTE);
-  expect(await charger.shown()).toMatchObject({ state: 'preparing', plan: { outlook: 'tooStrongForFuse' } });
+  expect(await charger.shown()).toMatchObject({
+    state: 'preparing',
+    plan: { outlook: 'tooStrongForFuse' },
+  });
   charger.habits.refusesProfile = undefined;
   charger.unplug(1);
   charger.plugIn(1);
@@ -115,12 +153,18 @@ test('when a Start after a Stop is refused, the driver is asked to replug', asyn
   await charger.command('stop');
   await world.runFor(5 * MINUTE);
   expect((await charger.command('start')).status).toBe('rejected');
-  expect(await charger.shown()).toMatchObject({ state: 'finishing', plan: { outlook: 'needsReplug' } });
+  expect(await charger.shown()).toMatchObject({
+    state: 'finishing',
+    plan: { outlook: 'needsReplug' },
+  });
   expect(await home.sessions()).toMatchObject([{ status: 'completed', energyKwh: 1.84 }]);
 });
 
 test('a car that sleeps through the pause gets one more offer, and its driver one warning in time', async () => {
-  const { world, home, charger } = await evening({ start: '2027-01-13T01:00', strategy: readyBy7(20, 0.1) });
+  const { world, home, charger } = await evening({
+    start: '2027-01-13T01:00',
+    strategy: readyBy7(20, 0.1),
+  });
   charger.plugIn(1, { asleep: true });
   await world.runUntil('2027-01-13T02:09');
   expect(await home.alerts()).toEqual([]);

@@ -44,7 +44,8 @@ export const runPass = (outside: Context, locationId: string) =>
       if (own) pending.push(...(await carryOut(context, connector, own, pending)));
     }
     for (const station of stations) {
-      if (station.strayProfiles !== 'clearWhenSafe' || !decision.safeUnlimited.includes(station.id)) continue;
+      if (station.strayProfiles !== 'clearWhenSafe' || !decision.safeUnlimited.includes(station.id))
+        continue;
       await updateStation(context, station, { strayProfiles: 'clearNow' });
       context.announce({ about: 'setup', chargerId: station.id });
     }

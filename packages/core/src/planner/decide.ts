@@ -96,7 +96,11 @@ export function decide(facts: LocationFacts, now: number): Decision {
     ],
     safeUnlimited: facts.chargers
       .filter((charger) => charger.profileForm === 'none')
-      .filter((charger) => outlets.every((it) => it.charger !== charger || !it.running || bearsUnlimited(it, situation)))
+      .filter((charger) =>
+        outlets.every(
+          (it) => it.charger !== charger || !it.running || bearsUnlimited(it, situation),
+        ),
+      )
       .map(({ id }) => id),
     wakeAt: moments.length > 0 ? Math.min(...moments) : null,
   };

@@ -135,7 +135,11 @@ function mostAmps({ outlet, kw = Infinity }: Claim, phases: Phases, supply: Supp
 }
 
 /** What the car is expected to take under a limit. */
-export const powerAt = ({ car, meter, charger }: Pick<Outlet, 'car' | 'meter' | 'charger'>, { amps, phases }: Limit, supply: Supply) =>
+export const powerAt = (
+  { car, meter, charger }: Pick<Outlet, 'car' | 'meter' | 'charger'>,
+  { amps, phases }: Limit,
+  supply: Supply,
+) =>
   Math.min(
     toKw(amps, phases, supply),
     charger.maxKw,

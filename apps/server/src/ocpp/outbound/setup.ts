@@ -47,7 +47,11 @@ export async function setUpCharger(context: Context, charger: ChargerRef, send: 
   }
 
   const { connectors } = await changeStation(context, charger, async (inside, current) => {
-    await updateStation(inside, current, { ...learnt, configured: true, ...(clears && { strayProfiles: null }) });
+    await updateStation(inside, current, {
+      ...learnt,
+      configured: true,
+      ...(clears && { strayProfiles: null }),
+    });
     await withdrawUnsent(inside, charger.id);
     return current;
   });
