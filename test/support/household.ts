@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { apiClient, signUp } from '../../dev/server/api-client';
 import { SimulatedCharger } from '../simulator/charger';
-import { eventually } from './surroundings';
+import { waitUntil } from './surroundings';
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
@@ -71,7 +71,7 @@ export async function createHousehold(world, settings = {}) {
       await world.settle();
       const view = () => owner.get(`/chargers/${id}`);
       const shown = async (number = 1) => (await view()).connectors[number - 1];
-      await eventually(() => shown(connectors));
+      await waitUntil(() => shown(connectors));
 
       async function command(kind: string, number = 1, user = owner) {
         await world.settle();

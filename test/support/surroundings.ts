@@ -9,7 +9,7 @@ const RATES = `<gesmes:Envelope xmlns:gesmes="urn:gesmes"><Cube><Cube time="2027
   <Cube currency="SEK" rate="11.2"/><Cube currency="NOK" rate="11.75"/></Cube></Cube></gesmes:Envelope>`;
 
 /** Waits for a truthy result. */
-export async function eventually(check: () => any, timeoutMs = 30_000) {
+export async function waitUntil(check: () => any, timeoutMs = 30_000) {
   for (const deadline = Date.now() + timeoutMs; Date.now() < deadline; await sleep(50)) {
     const result = await check();
     if (result) return result;
@@ -64,7 +64,7 @@ export async function startSurroundings(now: () => number, prices: (at: number) 
 
   /** Waits for the next mail to an address, and takes it out of the mailbox. */
   async function takeMail(to: string, subject = /./) {
-    const mail = await eventually(() =>
+    const mail = await waitUntil(() =>
       mailbox.mails.find((it) => it.to === to && subject.test(it.subject)),
     );
     mailbox.mails.splice(mailbox.mails.indexOf(mail), 1);

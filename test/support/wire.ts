@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { SECOND } from '@lowtide/core';
 import WebSocket from 'ws';
-import { eventually } from './surroundings';
+import { waitUntil } from './surroundings';
 import { createWorld } from './world';
 
 export const IDENTITY = { chargePointVendor: 'Examplevolt', chargePointModel: 'Home-11' };
@@ -131,7 +131,7 @@ export async function wiredCharger(world, home, { maxKw = 11.04, ...defaults }: 
     /** Waits for a call from the server, and gives its payload. */
     hears: async (action: string, matches: any = () => true) =>
       (
-        await eventually(() =>
+        await waitUntil(() =>
           box.wire.received.find((it) => it.action === action && matches(it.payload)),
         )
       ).payload,

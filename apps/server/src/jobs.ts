@@ -1,5 +1,6 @@
 import type { PushGateway } from '@lowtide/contract';
-import { run, type TaskList } from 'graphile-worker';
+import { sql } from 'drizzle-orm';
+import { run, type Runner, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import { issueCode } from './accounts/codes';
 import { findAlert } from './alerts/alerts';
@@ -8,6 +9,9 @@ import { silentWorker } from './db/database';
 import { letters } from './mail/letters';
 import type { SendMail } from './mail/mailer';
 import type { Deliveries } from './mail/outbox';
+
+/** Longer than any job can run, given the SMTP timeouts. */
+const LOCK_TIMEOUT = '3 minutes';
 
 interface Channels {
   sendMail: SendMail;
@@ -34,19 +38,36 @@ export async function startJobs(context: Context, pgPool: pg.Pool, { sendMail, p
     },
   };
 
-  const runner = await run({
-    pgPool,
-    taskList: tasks as TaskList,
-    concurrency: 4,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    logger: silentWorker,
-  });
-  runner.events.on('job:error', ({ job, error }) => {
-    context.log.warn(
-      { err: error, job: job.task_identifier },
-      'A delivery failed and will be tried again',
-    );
-  });
-  return runner;
+  let runner: Runner | undefined;
+
+  async function startRunner() {
+    runner = await run({
+      pgPool,
+      taskList: tasks as TaskList,
+      concurrency: 4,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      logger: silentWorker,
+      // Without batching, a database error while recording a result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    runner.events.once('stop', () => (runner = undefined));
+    runner.events.on('job:error', ({ job, error }) => {
+      context.log.warn({ err: error, job: job.task_identifier }, 'Job failed; retry scheduled');
+    });
+  }
+
+  /**
+   * The runner stops itself when it cannot record a job's result, and a killed process leaves its
+   * jobs locked for four hours. This restarts the runner and releases those locks.
+   */
+  async function recoverJobs() {
+    await context.db.execute(sql`
+      select graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs where locked_at < now() - ${LOCK_TIMEOUT}::interval))`);
+    if (!runner) await startRunner();
+  }
+
+  await startRunner();
+  return { recover: recoverJobs, stop: async () => runner?.stop() };
 }

@@ -1,5 +1,5 @@
 import type { PushGateway } from '@lowtide/contract';
-import { HOUR } from '@lowtide/core';
+import { HOUR, SECOND } from '@lowtide/core';
 import type { Logger } from 'pino';
 import { createBackground } from './background';
 import { updatePresence } from './chargers/presence';
@@ -34,6 +34,8 @@ export interface ServerOptions {
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
+const JOB_RECOVERY_INTERVAL_MS = 15 * SECOND;
+
 const blame = (setting: string) => (error: unknown) => {
   const { message, code } = error as NodeJS.ErrnoException;
   throw new BadSetting(`${setting} did not work: ${message.split('\n')[0] || code || 'no answer'}`);
@@ -67,6 +69,7 @@ export async function startServer(options: ServerOptions) {
   const chargers = serveChargers(context, app.server, news);
 
   const startedAt = now();
+  let recoverJobsAt = 0;
   let purgeAt = 0;
   /** Does whatever time has made due, and picks up what a lost message or a dead process left. */
   async function tick() {
@@ -74,9 +77,14 @@ export async function startServer(options: ServerOptions) {
     await wakeOverdue(context);
     await chargers.checkOutboxes();
     poller.poll();
-    if (now() < purgeAt) return;
-    purgeAt = now() + HOUR;
-    context.background(purge(context));
+    if (now() >= recoverJobsAt) {
+      recoverJobsAt = now() + JOB_RECOVERY_INTERVAL_MS;
+      await jobs.recover();
+    }
+    if (now() >= purgeAt) {
+      purgeAt = now() + HOUR;
+      context.background(purge(context));
+    }
   }
 
   const url = await app.listen({ host, port }).catch(blame('HOST and PORT'));
@@ -87,8 +95,9 @@ export async function startServer(options: ServerOptions) {
     waker.stop();
     poller.stop();
     live.close();
-    await Promise.all([chargers.close(), app.close(), jobs.stop()]);
+    await Promise.all([chargers.close(), app.close()]);
     await background.idle();
+    await jobs.stop();
     await Promise.all([news.close(), pool.end()]);
   }
   let closing: Promise<void> | undefined;

@@ -8,7 +8,7 @@ export * from './numbers';
 export type { RaisedAlert } from './planner/alerts';
 export * from './planner/decide';
 export * from './planner/facts';
-export { PATIENCE_MS } from './planner/outlet';
+export { RESPONSE_TIMEOUT_MS } from './planner/outlet';
 export { previewStrategy } from './planner/preview';
 export { TARGET_TOLERANCE_KWH } from './planner/ready-by';
 export * from './planner/replay';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { callsOf } from '../../support/night';
-import { eventually } from '../../support/surroundings';
+import { waitUntil } from '../../support/surroundings';
 import { chargingFrom, IDENTITY, watts, wh, wiredHome } from '../../support/wire';
 
 const online = { status: 'online', connectors: [{ state: 'available' }] };
@@ -177,7 +177,7 @@ test("a driver's Start goes ahead of a setup whose answers are cut short", async
   });
   await box.say(6, 'Heartbeat');
   await box.view();
-  await eventually(async () => (await home.owner.get(`/commands/${id}`)).status !== 'pending');
+  await waitUntil(async () => (await home.owner.get(`/commands/${id}`)).status !== 'pending');
   expect((await home.owner.get(`/commands/${id}`)).status).toBe('accepted');
   expect((await box.view()).status).toBe('online');
 });

@@ -34,7 +34,9 @@ export function serveChargers(context: Context, httpServer: HttpServer, channel:
   httpServer.on('upgrade', (request: IncomingMessage, socket: Socket, head: Buffer) => {
     if (request.url?.startsWith('/socket.io/')) return;
     if (!/^\/+ocpp\b/i.test(request.url ?? '')) return void socket.destroy();
-    // It rejects on a path that it cannot decode.
+    // ocpp-rpc closes the socket when the last path segment is empty.
+    request.url = request.url?.replace(/\/+(?=\?|$)/, '');
+    // handleUpgrade rejects when the path has invalid percent-encoding.
     rpc
       .handleUpgrade(request, socket.setKeepAlive(true, MINUTE), head)
       .catch(() => socket.destroy());

@@ -7,7 +7,7 @@ import { chargerAlerts, connectorAlerts, OFFLINE_ALERT_MS, type RaisedAlert } fr
 import { ASLEEP_AFTER_NUDGE_MS, nudgeDueAt } from './car-state';
 import type { ChargerFacts, ConnectorFacts, LocationFacts } from './facts';
 import { orderLimits, retryAt } from './limit-orders';
-import { mayDraw, outletsOf, PATIENCE_MS, takesLimits, type Outlet } from './outlet';
+import { mayDraw, outletsOf, RESPONSE_TIMEOUT_MS, takesLimits, type Outlet } from './outlet';
 import { planOf } from './plan';
 import { schedulesOf } from './schedules';
 import { powerAt } from './sharing';
@@ -121,7 +121,7 @@ const after = (at: number | null | undefined, ms: number) => (at == null ? null 
 const momentsOf = (outlet: Outlet, now: number) => [
   outlet.usable ? floorTo(now, HOUR) + HOUR : null,
   outlet.status === 'finishing' ? outlet.statusAt + UNPLUG_GRACE_MS : null,
-  after(outlet.pendingLimit?.at, PATIENCE_MS),
+  after(outlet.pendingLimit?.at, RESPONSE_TIMEOUT_MS),
   after(outlet.nudgedAt, ASLEEP_AFTER_NUDGE_MS),
   nudgeDueAt(outlet, now),
   ...[outlet.limitSetback, outlet.startSetback, outlet.stopSetback].map(retryAt),

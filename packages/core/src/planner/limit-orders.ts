@@ -6,7 +6,7 @@ import { MIN_AMPS, type Supply } from '../electricity';
 import { ampsAt, derive, differs, highestOf, stepAt, type Schedule } from '../schedule';
 import { backOffMs } from '../time';
 import type { Setback } from './facts';
-import { mayDraw, PATIENCE_MS, type Outlet } from './outlet';
+import { mayDraw, RESPONSE_TIMEOUT_MS, type Outlet } from './outlet';
 import { roomFor, usesAt } from './sharing';
 
 export interface LimitOrders {
@@ -53,7 +53,7 @@ export function orderLimits(
     outlets.some(
       ({ id, control, pendingLimit }) =>
         control === 'steered' &&
-        (writes.has(id) || (pendingLimit && now - pendingLimit.at < PATIENCE_MS)),
+        (writes.has(id) || (pendingLimit && now - pendingLimit.at < RESPONSE_TIMEOUT_MS)),
     );
 
   // Chargers wear out their storage, so part of a schedule is written only when waiting won't help.

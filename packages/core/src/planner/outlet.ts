@@ -9,7 +9,7 @@ import type { ChargerFacts, ConnectorFacts, LocationFacts } from './facts';
 import { powerAt } from './sharing';
 
 /** How long anything waits for a charger's answer before the plan works around it. */
-export const PATIENCE_MS = 5 * SECOND;
+export const RESPONSE_TIMEOUT_MS = 5 * SECOND;
 
 /**
  * - `steered` follows the limits that it is sent.
@@ -91,7 +91,7 @@ export const takesLimits = (connector: ConnectorFacts, charger: ChargerFacts) =>
 function controlOf(connector: ConnectorFacts, charger: ChargerFacts, now: number): Control {
   const { limitSetback, pendingLimit, held, meter } = connector;
   if (!takesLimits(connector, charger)) return 'switched';
-  if (limitSetback ?? (pendingLimit && now - pendingLimit.at >= PATIENCE_MS)) {
+  if (limitSetback ?? (pendingLimit && now - pendingLimit.at >= RESPONSE_TIMEOUT_MS)) {
     return held ? 'fixed' : 'switched';
   }
   return meter.overdraw ? 'fixed' : 'steered';

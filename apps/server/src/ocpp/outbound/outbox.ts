@@ -1,5 +1,5 @@
 /** Sends one charger its commands and its setup, one call at a time and the driver's first. */
-import { PATIENCE_MS, SECOND } from '@lowtide/core';
+import { RESPONSE_TIMEOUT_MS, SECOND } from '@lowtide/core';
 import { RPCClient, RPCError } from 'ocpp-rpc';
 import pLimit from 'p-limit';
 import { findConnector } from '../../chargers/stations';
@@ -76,7 +76,7 @@ export function createOutbox(
       if (!isOpen()) throw new LinkLost();
       if (unanswered.has(action)) return undefined;
       const answer = await client
-        .call(action, payload, { callTimeoutMs: PATIENCE_MS })
+        .call(action, payload, { callTimeoutMs: RESPONSE_TIMEOUT_MS })
         .catch((error: unknown) => {
           if (!(error instanceof RPCError)) unanswered.add(action);
         });
@@ -113,7 +113,7 @@ export function createOutbox(
       const isInTheWay =
         driverWaits &&
         command.requestedBy === PLANNER &&
-        now() - (command.sentAt ?? 0) >= PATIENCE_MS;
+        now() - (command.sentAt ?? 0) >= RESPONSE_TIMEOUT_MS;
       if (isInTheWay || now() >= deadlineOf(command)) abort.abort();
     },
     /** The setup step to blame if the link drops now. */
