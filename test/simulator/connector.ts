@@ -8,12 +8,14 @@ export interface SimulatedCar {
   asleep?: boolean;
 }
 
+export const INITIAL_METER_WH = 6_250_000;
+
 /** The electrical side of one connector: a car, a limit and a meter. */
 export class SimulatedConnector {
   car: SimulatedCar | null = null;
   transaction: { id?: number; startedAt: number } | null = null;
   profiles: Profile[] = [];
-  meterWh = 1_250_000;
+  meterWh = INITIAL_METER_WH;
   finished = false;
   errorCode: string | null = null;
 

@@ -21,7 +21,8 @@ CREATE TABLE "rate_limits" (
 CREATE TABLE "tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp with time zone NOT NULL,
+	"password_reset_until" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "users" (

@@ -25,7 +25,14 @@ export const User = z.object({
 });
 export type User = z.infer<typeof User>;
 
-export const SignedIn = z.object({ token: z.string(), user: User });
+export const SignedIn = z.object({
+  token: z.string(),
+  user: User,
+  /** This request created the account. */
+  isNewAccount: z.boolean(),
+  /** This code sign-in revoked a password that was set before the address was proved. */
+  isPasswordRevoked: z.boolean(),
+});
 export type SignedIn = z.infer<typeof SignedIn>;
 
 const displayName = clearable(line(60));
@@ -47,7 +54,7 @@ export const UserPatch = z
   })
   .partial();
 
-/** `currentPassword` is required of an account that has one. */
+/** `currentPassword` is required if the account has one, except for 15 minutes after a code sign-in. */
 export const PasswordInput = z.object({
   currentPassword: clearable(Password),
   password: NewPassword,

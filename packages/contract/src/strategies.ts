@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clearable, decimal, Id, Instant, TimeOfDay, whole } from './fields';
+import { CoordinatesInput } from './locations';
 import { Plan } from './plans';
 import { reporting } from './problems';
 
@@ -65,6 +66,9 @@ export const StrategyInput = z.discriminatedUnion('mode', [
   ScheduledInput,
 ]);
 export type ModeSettings = z.output<typeof StrategyInput>;
+
+/** `lat` and `lon` preview Solar mode for a location that has no saved coordinates. */
+export const StrategyPreviewInput = StrategyInput.and(CoordinatesInput.partial());
 
 /** What unsaved settings would do for the car that is plugged in, or for one plugged in now. */
 export const StrategyPreview = Plan.extend({

@@ -1,5 +1,4 @@
 /** Instants are milliseconds since the epoch. Local days and times belong to a named zone. */
-import { tzOffset } from '@date-fns/tz';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -45,10 +44,33 @@ export function hoursOf({ from, to }: Interval): Interval[] {
   return hours;
 }
 
-const offsetAt = (at: number, timeZone: string) => tzOffset(timeZone, new Date(at)) * MINUTE;
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
+}
+
+/** Uses numeric fields only, because @date-fns/tz needs a full Intl polyfill on Hermes. */
+function getUtcOffsetMs(at: number, timeZone: string): number {
+  const fields = getNumericFormat(timeZone).format(at).split(/\D+/).map(Number);
+  const [day, month = NaN, year = NaN, hour, minute] = fields;
+  return Date.UTC(year, month - 1, day, hour, minute) - floorTo(at, MINUTE);
+}
 
 /** What a clock on the wall shows, as if that were UTC. */
-export const wallClock = (at: number, timeZone: string) => at + offsetAt(at, timeZone);
+export const wallClock = (at: number, timeZone: string) => at + getUtcOffsetMs(at, timeZone);
 
 /** `2027-01-31` */
 export const localDate = (at: number, timeZone: string) =>
@@ -67,8 +89,8 @@ export const localTime = (at: number, timeZone: string) =>
  */
 export function atLocalTime(at: number, timeZone: string, time: string, days = 0): number {
   const wall = Date.parse(`${localDate(at, timeZone)}T${time}Z`) + days * DAY;
-  const byOldOffset = wall - offsetAt(wall - DAY, timeZone);
-  const byNewOffset = wall - offsetAt(wall + DAY, timeZone);
+  const byOldOffset = wall - getUtcOffsetMs(wall - DAY, timeZone);
+  const byNewOffset = wall - getUtcOffsetMs(wall + DAY, timeZone);
   return [byOldOffset, byNewOffset].find((it) => wallClock(it, timeZone) === wall) ?? byOldOffset;
 }
 

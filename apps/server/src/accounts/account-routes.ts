@@ -54,7 +54,7 @@ export function accountRoutes(api: Api, context: RouteContext) {
     },
     async ({ caller, body: { currentPassword, password } }) => {
       const user = await loadUser(context, caller.userId);
-      if (user.passwordHash) {
+      if (user.passwordHash && !caller.canResetPassword) {
         await quotas.signIns.spend(user.email);
         if (!(await verify(user.passwordHash, currentPassword ?? '')))
           throw new Refusal('wrongPassword', 'currentPassword');

@@ -16,12 +16,18 @@ import { Refusal } from '../http/refusal';
 import { acceptInvitations } from '../locations/members';
 import { enqueue } from '../mail/outbox';
 import { redeemCode } from './codes';
-import { issueToken, revokeTokens } from './tokens';
+import { issueToken, revokeTokens, type SignInMethod } from './tokens';
 import { updateUser, userView } from './users';
 
-const signIn = async (context: Context, user: UserRow): Promise<SignedIn> => ({
-  token: await issueToken(context, user.id),
+const signIn = async (
+  context: Context,
+  user: UserRow,
+  method: SignInMethod,
+): Promise<SignedIn> => ({
+  token: await issueToken(context, user.id, method),
   user: await userView(context, user),
+  isNewAccount: false,
+  isPasswordRevoked: false,
 });
 
 export function signInRoutes(api: Api, context: RouteContext) {
@@ -41,7 +47,9 @@ export function signInRoutes(api: Api, context: RouteContext) {
         .onConflictDoNothing()
         .returning();
       if (!user) throw new Refusal('emailTaken', 'email');
-      return reply.code(201).send(await signIn(context, user));
+      return reply
+        .code(201)
+        .send({ ...(await signIn(context, user, 'password')), isNewAccount: true });
     },
   );
 
@@ -69,7 +77,7 @@ export function signInRoutes(api: Api, context: RouteContext) {
         const unchanged = and(eq(users.email, email), eq(users.passwordHash, passwordHash));
         const [user] = await inside.db.select().from(users).where(unchanged).for('share');
         if (!user) throw new Refusal('wrongCredentials', 'password');
-        return signIn(inside, user);
+        return signIn(inside, user, 'password');
       });
     },
   );
@@ -105,6 +113,7 @@ export function signInRoutes(api: Api, context: RouteContext) {
       await redeemCode(context, email, code);
       await quotas.signIns.reset(email);
       return transact(context, async (inside) => {
+        const isNewAccount = (await inside.db.$count(users, eq(users.email, email))) === 0;
         let user = theRow(
           await inside.db
             .insert(users)
@@ -112,13 +121,14 @@ export function signInRoutes(api: Api, context: RouteContext) {
             .onConflictDoUpdate({ target: users.email, set: { email } })
             .returning(),
         );
+        const isPasswordRevoked = !user.emailProved && user.passwordHash !== null;
         if (!user.emailProved) {
           // Whoever chose that password never showed that the address is theirs.
           await revokeTokens(inside, user.id);
           user = await updateUser(inside, user.id, { emailProved: true, passwordHash: null });
         }
         await acceptInvitations(inside, user);
-        return signIn(inside, user);
+        return { ...(await signIn(inside, user, 'code')), isNewAccount, isPasswordRevoked };
       });
     },
   );

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY } from '@lowtide/core';
+import { DAY, MINUTE } from '@lowtide/core';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { tokens } from '../db/schema';
@@ -8,14 +8,30 @@ import { digest } from '../secrets';
 /** A token expires after this long unused. */
 const LIFETIME_MS = 60 * DAY;
 
+const PASSWORD_RESET_WINDOW_MS = 15 * MINUTE;
+
+export type SignInMethod = 'password' | 'code';
+
 export interface Caller {
   userId: string;
   tokenHash: string;
+  canResetPassword: boolean;
 }
 
-export async function issueToken({ db, now }: Context, userId: string): Promise<string> {
+export async function issueToken(
+  { db, now }: Context,
+  userId: string,
+  method: SignInMethod,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(tokens).values({ hash: digest(token), userId, expiresAt: now() + LIFETIME_MS });
+  await db
+    .insert(tokens)
+    .values({
+      hash: digest(token),
+      userId,
+      expiresAt: now() + LIFETIME_MS,
+      passwordResetUntil: method === 'code' ? now() + PASSWORD_RESET_WINDOW_MS : null,
+    });
   return token;
 }
 
@@ -29,7 +45,11 @@ export async function authenticate({ db, now }: Context, token: string): Promise
   const expiresAt = now() + LIFETIME_MS;
   if (expiresAt - found.expiresAt > DAY)
     await db.update(tokens).set({ expiresAt }).where(isThisToken);
-  return { userId: found.userId, tokenHash: found.hash };
+  return {
+    userId: found.userId,
+    tokenHash: found.hash,
+    canResetPassword: now() < (found.passwordResetUntil ?? 0),
+  };
 }
 
 /** Revokes the user's tokens, or those of them that match, and cuts their live links. */

@@ -3,6 +3,7 @@ import {
   Strategy,
   StrategyInput,
   StrategyPreview,
+  StrategyPreviewInput,
   type ModeSettings,
 } from '@lowtide/contract';
 import { deliveredKwh, previewStrategy, solarYear, toIso } from '@lowtide/core';
@@ -91,14 +92,16 @@ export function strategyRoutes(api: Api, context: RouteContext) {
       schema: {
         summary: 'What settings would do, without saving them',
         params,
-        body: StrategyInput,
+        body: StrategyPreviewInput,
         response: { 200: StrategyPreview },
       },
     },
     async ({ params: { id }, body }) => {
+      const location = await loadLocation(context, id);
+      const { lat = location.lat, lon = location.lon, ...settings } = body;
       const site = await siteFacts(
         context,
-        withStrategy(await loadLocation(context, id), body, now()),
+        withStrategy({ ...location, lat, lon }, settings, now()),
       );
       const connectors = connectorsOf(await stationsAt(context, id));
       const connector = connectors.find((it) => it.pluggedInAt !== null) ?? connectors[0];

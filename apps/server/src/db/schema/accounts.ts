@@ -35,6 +35,8 @@ export const tokens = pgTable(
     hash: text().primaryKey(),
     userId: partOf(() => users.id),
     expiresAt: instant().notNull(),
+    /** Until this instant the token may set a password without the current one. */
+    passwordResetUntil: instant(),
   },
   (table) => [index().on(table.userId)],
 );
