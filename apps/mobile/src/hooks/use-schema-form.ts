@@ -1,0 +1,56 @@
+import { problemOf } from '@lowtide/contract';
+import { useForm, type DefaultValues, type FieldErrors, type FieldValues, type Path, type UseFormProps } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { z } from 'zod';
+import { describeError, parseError } from '@/i18n/errors';
+
+interface SchemaFormOptions<Values extends FieldValues, Output> extends Pick<UseFormProps<Values>, 'values' | 'resetOptions'> {
+  /** One of the contract's input schemas, so that the form and the server apply the same rules. */
+  schema: z.ZodType<Output>;
+  defaultValues: Values;
+  onSubmit: (output: Output) => Promise<unknown>;
+}
+
+/** What a submit button needs from a form. */
+export interface FormSubmission {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  /** A failure that belongs to no field. */
+  formError: string | undefined;
+}
+
+export function useSchemaForm<Values extends FieldValues, Output>({ schema, defaultValues, onSubmit, ...options }: SchemaFormOptions<Values, Output>) {
+  const { t } = useTranslation();
+
+  const form = useForm<Values>({
+    ...options,
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver(values) {
+      const { error } = schema.safeParse(values);
+      if (!error) return { values, errors: {} };
+      const fieldErrors = error.issues.map((issue) => {
+        const problem = problemOf(issue);
+        return [issue.path.join('.'), { type: problem.kind, message: t(`problems.${problem.kind}`, { replace: problem }) }];
+      });
+      return { values: {}, errors: Object.fromEntries(fieldErrors) as FieldErrors<Values> };
+    },
+  });
+
+  const submitValidValues = form.handleSubmit(async (values) => {
+    Keyboard.dismiss();
+    try {
+      await onSubmit(schema.parse(values));
+    } catch (error) {
+      const fieldName = Object.keys(parseError(error).fields ?? {}).find((name) => name in values);
+      form.setError((fieldName as Path<Values> | undefined) ?? 'root', { message: describeError(t, error) });
+    }
+  });
+
+  const { isSubmitting, isDirty, errors } = form.formState;
+  function submitForm() {
+    if (!isSubmitting) void submitValidValues();
+  }
+
+  return { ...form, submitForm, isSubmitting, isDirty, formError: errors.root?.message };
+}

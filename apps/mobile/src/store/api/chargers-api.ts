@@ -1,0 +1,66 @@
+import type { ChargeCommand, Charger, ChargerInput, Connector, DriverAction, LivePayloads } from '@lowtide/contract';
+import type { z } from 'zod';
+import { baseApi, getLocationTags } from './base-api';
+
+/** A charger without its credentials, which must stay out of the persisted cache. */
+export type ChargerSummary = LivePayloads['charger:status'];
+
+type ChargerFields = z.output<typeof ChargerInput>;
+
+export const chargersApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getChargers: build.query<ChargerSummary[], string>({
+      query: (locationId) => ({ url: `/locations/${locationId}/chargers` }),
+      transformResponse: (chargers: Charger[]) => chargers.map(({ ocppId, password, ...summary }) => summary),
+      providesTags: (_result, _error, id) => [{ type: 'Chargers', id }, ...getLocationTags(id)],
+    }),
+    getCharger: build.query<Charger, string>({
+      query: (id) => ({ url: `/chargers/${id}` }),
+      providesTags: (_result, _error, id) => [{ type: 'Chargers', id }],
+      keepUnusedDataFor: 0,
+    }),
+    createCharger: build.mutation<Charger, { locationId: string } & ChargerFields>({
+      query: ({ locationId, ...data }) => ({ method: 'POST', url: `/locations/${locationId}/chargers`, data }),
+      invalidatesTags: ['Chargers'],
+    }),
+    updateCharger: build.mutation<Charger, { id: string } & ChargerFields>({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/chargers/${id}`, data }),
+      invalidatesTags: ['Chargers'],
+    }),
+    renewCredentials: build.mutation<Charger, string>({
+      query: (id) => ({ method: 'POST', url: `/chargers/${id}/renew` }),
+      invalidatesTags: ['Chargers'],
+    }),
+    deleteCharger: build.mutation<unknown, ChargerSummary>({
+      query: ({ id }) => ({ method: 'DELETE', url: `/chargers/${id}` }),
+      invalidatesTags: (_result, _error, { locationId }) => getLocationTags(locationId),
+    }),
+    assignCar: build.mutation<Connector, { connectorId: string; carId: string | null }>({
+      query: ({ connectorId, ...data }) => ({ method: 'PATCH', url: `/connectors/${connectorId}`, data }),
+      invalidatesTags: ['Chargers'],
+    }),
+    sendCommand: build.mutation<ChargeCommand, { connectorId: string; kind: DriverAction }>({
+      query: ({ connectorId, ...data }) => ({ method: 'POST', url: `/connectors/${connectorId}/commands`, data }),
+    }),
+    getCommand: build.query<ChargeCommand, string>({
+      query: (id) => ({ url: `/commands/${id}` }),
+      providesTags: (_result, _error, id) => [{ type: 'Command', id }],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const {
+  useGetChargersQuery,
+  useGetChargerQuery,
+  useCreateChargerMutation,
+  useUpdateChargerMutation,
+  useRenewCredentialsMutation,
+  useDeleteChargerMutation,
+  useAssignCarMutation,
+  useSendCommandMutation,
+  useGetCommandQuery,
+} = chargersApi;
+
+/** An unpaired charger is an unfinished setup: lists hide it, and the next setup reuses it. */
+export const isPaired = ({ status }: ChargerSummary) => status !== 'unpaired';

@@ -1,0 +1,104 @@
+/** Applies the server's live events to the cache. */
+import type { LivePayloads, Session } from '@lowtide/contract';
+import { useEffect } from 'react';
+import type { LiveEvent } from '@/services/adapters';
+import type { AppThunk } from '.';
+import { baseApi, TAG_TYPES } from './api/base-api';
+import { chargersApi } from './api/chargers-api';
+import { sessionsApi } from './api/sessions-api';
+import { signedOut } from './auth-slice';
+import { connectionChanged, eventReceived } from './connection-slice';
+import { useAppDispatch, useAppSelector } from './hooks';
+
+const { invalidateTags } = baseApi.util;
+
+const patchConnector = (connector: LivePayloads['connector:update']) =>
+  chargersApi.util.updateQueryData('getChargers', connector.locationId, (chargers) => {
+    const cached = chargers.flatMap(({ connectors }) => connectors).find(({ id }) => id === connector.id);
+    if (cached) Object.assign(cached, connector);
+  });
+
+const patchCharger = (charger: LivePayloads['charger:status']) =>
+  chargersApi.util.updateQueryData('getChargers', charger.locationId, (chargers) => {
+    const cached = chargers.find(({ id }) => id === charger.id);
+    if (cached) Object.assign(cached, charger);
+  });
+
+/** Refetches if the patch had no target, or if a response in flight may predate the event. */
+const reconcileChargers =
+  ({ id, locationId }: { id: string; locationId: string }): AppThunk =>
+  (dispatch, getState) => {
+    const { data = [], isLoading } = chargersApi.endpoints.getChargers.select(locationId)(getState());
+    const isCached = data.flatMap((charger) => [charger, ...charger.connectors]).some((item) => item.id === id);
+    if (isLoading || !isCached) dispatch(invalidateTags([{ type: 'Chargers', id: locationId }]));
+  };
+
+const applySessionUpdate =
+  (session: Session): AppThunk =>
+  (dispatch, getState) => {
+    const { id, locationId } = session;
+    const patches = sessionsApi.util.selectCachedArgsForQuery(getState(), 'getSessions').map((args) => {
+      let isPatched = false;
+      dispatch(
+        sessionsApi.util.updateQueryData('getSessions', args, ({ pages }) => {
+          const cached = pages[0]?.items.find((item) => item.id === id);
+          if (cached?.status !== session.status || cached.carId !== session.carId) return;
+          Object.assign(cached, session);
+          isPatched = true;
+        }),
+      );
+      return isPatched;
+    });
+    // A new session, or a new status or car, changes which rows a list has and in what order.
+    if (!patches.some(Boolean)) dispatch(invalidateTags([{ type: 'Sessions', id: locationId }]));
+    dispatch(invalidateTags([{ type: 'MonthTotals', id: locationId }, { type: 'Session', id }]));
+  };
+
+const applyLiveEvent =
+  ({ name, payload }: LiveEvent): AppThunk =>
+  (dispatch) => {
+    dispatch(eventReceived({ at: Date.now() }));
+    switch (name) {
+      case 'connector:update':
+        dispatch(patchConnector(payload));
+        dispatch(reconcileChargers(payload));
+        break;
+      case 'charger:status':
+        dispatch(patchCharger(payload));
+        dispatch(reconcileChargers(payload));
+        break;
+      case 'session:update':
+        dispatch(applySessionUpdate(payload));
+        break;
+      case 'command:update':
+        dispatch(invalidateTags([{ type: 'Command', id: payload.id }]));
+        break;
+      case 'location:update':
+        dispatch(invalidateTags(['Account', { type: 'Location', id: payload.locationId }]));
+        break;
+      case 'account:update':
+        dispatch(invalidateTags(['Account']));
+        break;
+      case 'alert:new':
+        dispatch(invalidateTags(['Alerts']));
+        break;
+    }
+  };
+
+const connectLiveUpdates =
+  (token: string): AppThunk<() => void> =>
+  (dispatch, _getState, { backend }) =>
+    backend.openLiveConnection(token, {
+      onEvent: (event) => dispatch(applyLiveEvent(event)),
+      onUnauthorized: () => dispatch(signedOut()),
+      onStatusChange(status) {
+        dispatch(connectionChanged({ status, at: Date.now() }));
+        if (status === 'online') dispatch(invalidateTags([...TAG_TYPES]));
+      },
+    });
+
+export function useLiveUpdates() {
+  const dispatch = useAppDispatch();
+  const token = useAppSelector(({ auth }) => auth.token);
+  useEffect(() => (token ? dispatch(connectLiveUpdates(token)) : undefined), [dispatch, token]);
+}
