@@ -1,13 +1,14 @@
 import { problemOf } from '@lowtide/contract';
-import { useForm, type DefaultValues, type FieldErrors, type FieldValues, type Path, type UseFormProps } from 'react-hook-form';
+import { useForm, type FieldErrors, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { describeError, parseError } from '@/i18n/errors';
 
-interface SchemaFormOptions<Values extends FieldValues, Output> extends Pick<UseFormProps<Values>, 'values' | 'resetOptions'> {
+interface SchemaFormOptions<Values extends FieldValues, Output> {
   /** One of the contract's input schemas, so that the form and the server apply the same rules. */
   schema: z.ZodType<Output>;
+  /** When these change, the fields that the user has not edited follow them. */
   defaultValues: Values;
   onSubmit: (output: Output) => Promise<unknown>;
 }
@@ -20,12 +21,12 @@ export interface FormSubmission {
   formError: string | undefined;
 }
 
-export function useSchemaForm<Values extends FieldValues, Output>({ schema, defaultValues, onSubmit, ...options }: SchemaFormOptions<Values, Output>) {
+export function useSchemaForm<Values extends FieldValues, Output>({ schema, defaultValues, onSubmit }: SchemaFormOptions<Values, Output>) {
   const { t } = useTranslation();
 
   const form = useForm<Values>({
-    ...options,
-    defaultValues: defaultValues as DefaultValues<Values>,
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
     resolver(values) {
       const { error } = schema.safeParse(values);
       if (!error) return { values, errors: {} };

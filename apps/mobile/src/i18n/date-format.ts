@@ -1,4 +1,4 @@
-import { localDate, localMidnight, localTime, MINUTE, wallClock } from '@lowtide/core';
+import { DAY, localDate, localMidnight, localTime, MINUTE, wallClock, type Interval } from '@lowtide/core';
 import { format, parseISO, type Locale } from 'date-fns';
 import type { TFunction } from 'i18next';
 
@@ -10,6 +10,14 @@ type Instant = number | string;
 const toEpochMs = (instant: Instant) => new Date(instant).getTime();
 
 export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function formatDuration(t: TFunction, durationMs: number) {
+    const totalMinutes = Math.round(durationMs / MINUTE);
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    if (hours === 0) return t('time.minutes', { minutes });
+    return t(minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', { hours, minutes });
+  }
 
 /** Every date and time is shown in `timeZone`, whichever zone the phone is in. */
 export function createDateFormatters(t: TFunction, locale: Locale, timeZone: string) {
@@ -28,12 +36,10 @@ export function createDateFormatters(t: TFunction, locale: Locale, timeZone: str
     return `${formatDay(instant)} ${time}`;
   }
 
-  function formatDuration(durationMs: number) {
-    const totalMinutes = Math.round(durationMs / MINUTE);
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
-    if (hours === 0) return t('time.minutes', { minutes });
-    return t(minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', { hours, minutes });
+  /** `now–05:00` or `tomorrow 02:00–05:00`. The end names its day if it is over a day away. */
+  function formatPeriod({ from, to }: Interval, now: number) {
+    const start = from < now + MINUTE ? t('time.now') : formatRelativeTime(from, now);
+    return `${start}–${to - from < DAY ? formatTime(to) : formatRelativeTime(to, now)}`;
   }
 
   return {
@@ -41,7 +47,7 @@ export function createDateFormatters(t: TFunction, locale: Locale, timeZone: str
     formatTime,
     formatDay,
     formatRelativeTime,
-    formatDuration,
+    formatPeriod,
     formatDayAndTime: (instant: Instant) => `${formatDay(instant)} ${formatTime(instant)}`,
     formatTimeRange: (from: Instant, to: Instant) => `${formatTime(from)}–${formatTime(to)}`,
     /** `month` is `yyyy-MM`. */
