@@ -20,6 +20,7 @@ export * from './forms/SegmentsField';
 export * from './forms/SelectField';
 export * from './forms/SubmitButton';
 export * from './forms/TextField';
+export * from './screen/Intro';
 export * from './screen/Screen';
 export * from './screen/StackHeader';
 export * from './screen/states';

@@ -7,7 +7,7 @@ import { describeError, parseError } from '@/i18n/errors';
 
 interface SchemaFormOptions<Values extends FieldValues, Output> {
   /** One of the contract's input schemas, so that the form and the server apply the same rules. */
-  schema: z.ZodType<Output>;
+  schema: z.ZodType<Output> | ((values: Values) => z.ZodType<Output>);
   /** When these change, the fields that the user has not edited follow them. */
   defaultValues: Values;
   onSubmit: (output: Output) => Promise<unknown>;
@@ -24,11 +24,13 @@ export interface FormSubmission {
 export function useSchemaForm<Values extends FieldValues, Output>({ schema, defaultValues, onSubmit }: SchemaFormOptions<Values, Output>) {
   const { t } = useTranslation();
 
+  const getSchema = (values: Values) => (typeof schema === 'function' ? schema(values) : schema);
+
   const form = useForm<Values>({
     values: defaultValues,
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
     resolver(values) {
-      const { error } = schema.safeParse(values);
+      const { error } = getSchema(values).safeParse(values);
       if (!error) return { values, errors: {} };
       const fieldErrors = error.issues.map((issue) => {
         const problem = problemOf(issue);
@@ -41,7 +43,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({ schema, defa
   const submitValidValues = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
     try {
-      await onSubmit(schema.parse(values));
+      await onSubmit(getSchema(values).parse(values));
     } catch (error) {
       const fieldName = Object.keys(parseError(error).fields ?? {}).find((name) => name in values);
       form.setError((fieldName as Path<Values> | undefined) ?? 'root', { message: describeError(t, error) });
@@ -53,5 +55,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({ schema, defa
     if (!isSubmitting) void submitValidValues();
   }
 
-  return { ...form, submitForm, isSubmitting, isDirty, formError: errors.root?.message };
+  const resetForm = (values = defaultValues) => form.reset(values, { keepDirtyValues: false, keepErrors: false, keepIsSubmitted: false });
+
+  return { ...form, submitForm, resetForm, isSubmitting, isDirty, formError: errors.root?.message };
 }

@@ -32,7 +32,7 @@ export function createNumberFormatters(locale: string) {
     formatKwh: (kwh: number, maxDigits = kwh < 100 ? 1 : 0) => formatQuantity(kwh, 'kWh', maxDigits),
     formatAmps: (amps: number) => formatQuantity(amps, 'A', 1),
     /** The initial text of a number field. */
-    formatInput: (value: number | null | undefined) =>
-      value == null ? '' : format(value, 0, 8, { useGrouping: false }),
+    formatInput: (value: number | null | undefined, minDigits = 0) =>
+      value == null ? '' : format(value, minDigits, 8, { useGrouping: false }),
   };
 }

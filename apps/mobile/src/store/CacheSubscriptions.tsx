@@ -1,4 +1,5 @@
 import type { Location } from '@lowtide/contract';
+import { useGetUserQuery } from './api/account-api';
 import { useGetAlertsQuery } from './api/alerts-api';
 import { useGetLocationCarsQuery, useGetOwnCarsQuery } from './api/cars-api';
 import { useGetChargersQuery } from './api/chargers-api';
@@ -13,6 +14,7 @@ import { useGetStrategyQuery } from './api/strategy-api';
  * refetches an invalidated entry only if it has a subscriber, and otherwise deletes it.
  */
 export function CacheSubscriptions() {
+  useGetUserQuery();
   useGetAlertsQuery();
   useGetMarketQuery();
   useGetOwnCarsQuery();

@@ -1,5 +1,7 @@
 /** Applies the server's live events to the cache. */
 import type { LivePayloads, Session } from '@lowtide/contract';
+import { original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import type { LiveEvent } from '@/services/adapters';
 import type { AppThunk } from '.';
@@ -12,16 +14,21 @@ import { useAppDispatch, useAppSelector } from './hooks';
 
 const { invalidateTags } = baseApi.util;
 
+/** Keeps the identity of unchanged values, so that a meter reading does not redraw the plan. */
+function assignChanges<Value extends object>(draft: Value, update: Value) {
+  Object.assign(draft, copyWithStructuralSharing(original(draft), update));
+}
+
 const patchConnector = (connector: LivePayloads['connector:update']) =>
   chargersApi.util.updateQueryData('getChargers', connector.locationId, (chargers) => {
     const cached = chargers.flatMap(({ connectors }) => connectors).find(({ id }) => id === connector.id);
-    if (cached) Object.assign(cached, connector);
+    if (cached) assignChanges(cached, connector);
   });
 
 const patchCharger = (charger: LivePayloads['charger:status']) =>
   chargersApi.util.updateQueryData('getChargers', charger.locationId, (chargers) => {
     const cached = chargers.find(({ id }) => id === charger.id);
-    if (cached) Object.assign(cached, charger);
+    if (cached) assignChanges(cached, charger);
   });
 
 /** Refetches if the patch had no target, or if a response in flight may predate the event. */

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { TextVariant, Tone } from '@/theme';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -26,11 +27,11 @@ export function StatRow({ stats }: { stats: StatProps[] }) {
 const MAX_FIGURE_LENGTH = 10;
 
 /** The oversized figure that a card leads with. */
-export function KeyFigure({ label, value, unit, tone }: StatProps & { unit?: string }) {
+export function KeyFigure({ label, value, unit, tone, accessory }: StatProps & { unit?: string; accessory?: ReactNode }) {
   const variant: TextVariant = value.length > MAX_FIGURE_LENGTH ? 'headline' : 'figure';
   return (
-    <Column accessible grow>
-      <Text variant="overline" tone="neutral">{label}</Text>
+    <Column accessible>
+      <Row gap="xs"><Text variant="overline" tone="neutral" grow>{label}</Text>{accessory}</Row>
       <Row gap="xs" align="baseline">
         <Text variant={variant} tone={tone}>{value}</Text>
         {unit !== undefined && <Text tone="neutral">{unit}</Text>}

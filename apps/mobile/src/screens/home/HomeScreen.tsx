@@ -1,0 +1,79 @@
+import type { Connector } from '@lowtide/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, QueryBoundary, ScreenBody, Segments } from '@/components';
+import { CONNECTOR_STATE_STYLES } from '@/components/domain/badges';
+import { NoCharger } from '@/components/domain/NoCharger';
+import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
+import { useGetUserQuery } from '@/store/api/account-api';
+import { isPaired, useGetChargersQuery, type ChargerSummary } from '@/store/api/chargers-api';
+import { ChargeControls } from './ChargeControls';
+import { PlanCard } from './PlanCard';
+import { SavingsCard } from './SavingsCard';
+import { StatusCard } from './StatusCard';
+import { Tiles } from './Tiles';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  return <LocationScreen isTab title={t('common.appName')} Content={Home} Fallback={EmptyHome} />;
+}
+
+function Home({ location }: LocationProps) {
+  return (
+    <QueryBoundary query={useGetChargersQuery(location.id)} skeletonHeights={[48, 300, 88]}>
+      {(chargers) => <ConnectorOverview location={location} chargers={chargers.filter(isPaired)} />}
+    </QueryBoundary>
+  );
+}
+
+function EmptyHome() {
+  return (
+    <ScreenBody>
+      <InvitationNotice />
+      <NoCharger />
+    </ScreenBody>
+  );
+}
+
+const findBusiestConnector = (connectors: Connector[]) =>
+  connectors.find(({ state }) => state === 'charging') ?? connectors.find(({ pluggedInAt }) => pluggedInAt !== null);
+
+function ConnectorOverview({ location, chargers }: LocationProps & { chargers: ChargerSummary[] }) {
+  const { t } = useTranslation();
+  const connectors = chargers.flatMap((charger) => charger.connectors);
+  // The selection is made once, so that the button never moves to another car under the user's thumb.
+  const [selectedId, setSelectedId] = useState<string>();
+  const busiestId = findBusiestConnector(connectors)?.id;
+  if (!selectedId && busiestId) setSelectedId(busiestId);
+
+  const connector = connectors.find(({ id }) => id === selectedId) ?? connectors[0];
+  if (!connector) return <EmptyHome />;
+
+  const options = chargers.flatMap(({ name, connectors }) =>
+    connectors.map(({ id, connectorNo, state }) => ({
+      value: id,
+      label: chargers.length === 1 ? t('connector.name', { connectorNo }) : `${name} · ${connectorNo}`,
+      ...CONNECTOR_STATE_STYLES[state],
+    })),
+  );
+
+  return (
+    <ScreenBody footer={<ChargeControls key={connector.id} connector={connector} />}>
+      <InvitationNotice />
+      {options.length > 1 && <Segments label={t('connector.choose')} options={options} value={connector.id} onChange={setSelectedId} />}
+      <StatusCard location={location} connector={connector} />
+      <Tiles location={location} sessionId={connector.activeSessionId} />
+      <PlanCard location={location} connectorId={connector.id} plan={connector.plan} isWaiting={connector.action === 'start'} />
+      <SavingsCard location={location} />
+    </ScreenBody>
+  );
+}
+
+function InvitationNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: user } = useGetUserQuery();
+  if (!user?.invitationWaiting) return null;
+  return <Notice tone="blue" icon="mail-unread-outline" text={t('account.invitationWaiting')} action={{ label: t('account.confirm'), onPress: () => navigation.navigate('EmailProof') }} />;
+}

@@ -1,0 +1,32 @@
+import { localMonth } from '@lowtide/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Section, Text } from '@/components';
+import type { LocationProps } from '@/components/screen/LocationScreen';
+import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
+import { useNow } from '@/hooks/use-now';
+import { useGetMonthTotalsQuery } from '@/store/api/sessions-api';
+
+export const SavingsCard = memo(function SavingsCard({ location: { id, currency, timeZone } }: LocationProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatKwh } = useNumberFormatters();
+  const { formatMonth } = useDateFormatters(timeZone);
+  const month = localMonth(useNow(), timeZone);
+  const { data: totals } = useGetMonthTotalsQuery({ locationId: id });
+  if (!totals) return null;
+
+  const { savings = 0, sessions = 0, energyKwh = 0 } = totals.find((total) => total.month === month && total.currency === currency) ?? {};
+  return (
+    <Section>
+      <ListRow
+        icon="wallet-outline"
+        title={t('home.savedInMonth', { month: formatMonth(month, 'LLLL') })}
+        subtitle={`${t('sessions.count', { count: sessions })} · ${formatKwh(energyKwh)}`}
+        trailing={<Text variant="heading" tone="green">{formatMoney(savings, currency)}</Text>}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Sessions' })}
+      />
+    </Section>
+  );
+});

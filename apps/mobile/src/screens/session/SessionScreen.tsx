@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Notice, QueryBoundary, Screen, ScreenBody, StackHeader } from '@/components';
+import { useDateFormatters } from '@/hooks/use-formatters';
+import type { ScreenProps } from '@/navigation/routes';
+import { useGetSessionQuery } from '@/store/api/sessions-api';
+import { Facts } from './Facts';
+import { Receipt } from './Receipt';
+import { SavingsHero } from './SavingsHero';
+import { SessionChart } from './SessionChart';
+import { describeStopReason } from './stop-reason';
+
+export function SessionScreen({ route }: ScreenProps<'Session'>) {
+  const { t } = useTranslation();
+  const query = useGetSessionQuery(route.params.id, { refetchOnMountOrArgChange: true });
+  const { formatDate } = useDateFormatters(query.data?.timeZone ?? 'UTC');
+  return (
+    <Screen header={<StackHeader title={t('session.title')} subtitle={query.data && formatDate(query.data.startedAt, 'EEE d MMMM yyyy')} />}>
+      <QueryBoundary query={query} skeletonHeights={[260, 280, 160]}>
+        {(session) => (
+          <ScreenBody>
+            {session.status === 'failed' && <Notice tone="red" text={t('session.failedNotice', { reason: describeStopReason(t, session) })} />}
+            {session.incomplete && <Notice tone="amber" text={t('session.incompleteNotice')} />}
+            <SavingsHero session={session} />
+            <SessionChart session={session} />
+            <Receipt session={session} />
+            <Facts session={session} />
+          </ScreenBody>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
