@@ -54,6 +54,7 @@ export function usePlanSummary(plan: Plan, { timeZone, currency }: Location) {
   const targetText = describeTarget();
   return {
     ...(target?.shortfallKwh ? WARNING : style),
+    reasonText,
     targetText,
     text: isFollowingPlan ? `${reasonText} ${targetText}`.trim() : reasonText,
   };

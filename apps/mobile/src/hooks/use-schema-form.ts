@@ -1,5 +1,5 @@
 import { problemOf } from '@lowtide/contract';
-import { useForm, type FieldErrors, type FieldValues, type Path } from 'react-hook-form';
+import { useForm, type FieldErrors, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
@@ -50,12 +50,19 @@ export function useSchemaForm<Values extends FieldValues, Output>({ schema, defa
     }
   });
 
-  const { isSubmitting, isDirty, errors } = form.formState;
+  const { isSubmitting, isSubmitted, isDirty, errors } = form.formState;
   function submitForm() {
     if (!isSubmitting) void submitValidValues();
   }
 
   const resetForm = (values = defaultValues) => form.reset(values, { keepDirtyValues: false, keepErrors: false, keepIsSubmitted: false });
 
-  return { ...form, submitForm, resetForm, isSubmitting, isDirty, formError: errors.root?.message };
+  /** Sets `values` as if the user had entered them. */
+  function fillFields(values: Partial<Values>) {
+    for (const [name, value] of Object.entries(values)) {
+      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true, shouldValidate: isSubmitted });
+    }
+  }
+
+  return { ...form, submitForm, resetForm, fillFields, isSubmitting, isDirty, formError: errors.root?.message };
 }

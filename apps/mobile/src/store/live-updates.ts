@@ -73,6 +73,7 @@ const applyLiveEvent =
       case 'charger:status':
         dispatch(patchCharger(payload));
         dispatch(reconcileChargers(payload));
+        dispatch(invalidateTags([{ type: 'Chargers', id: payload.id }]));
         break;
       case 'session:update':
         dispatch(applySessionUpdate(payload));

@@ -10,7 +10,8 @@ export function DiscardGuard({ form }: { form: { isDirty: boolean; isSubmitting:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) => setBlockedAction(data.action));
+  const hasUnsavedInput = form.isDirty && !form.isSubmitting;
+  usePreventRemove(hasUnsavedInput && navigation.canGoBack(), ({ data }) => setBlockedAction(data.action));
 
   const closeSheet = () => setBlockedAction(undefined);
   function discardChanges() {

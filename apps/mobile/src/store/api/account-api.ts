@@ -11,6 +11,13 @@ export const accountApi = baseApi.injectEndpoints({
     updateUser: build.mutation<User, z.output<typeof UserPatch>>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
       invalidatesTags: ['Account', 'Alerts'],
+      // Optimistic, because a native switch springs back unless its value changes at once.
+      async onQueryStarted({ notifications }, { dispatch, queryFulfilled }) {
+        const patch = dispatch(accountApi.util.updateQueryData('getUser', undefined, (user) => {
+          Object.assign(user.notifications, notifications);
+        }));
+        await queryFulfilled.catch(patch.undo);
+      },
     }),
     setPassword: build.mutation<User, z.output<typeof PasswordInput>>({
       query: (data) => ({ method: 'PUT', url: '/me/password', data }),

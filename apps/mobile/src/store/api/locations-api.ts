@@ -1,8 +1,9 @@
 import type { Location, LocationInput, LocationPatch } from '@lowtide/contract';
 import type { z } from 'zod';
+import { locationSelected } from '../selection-slice';
 import { baseApi, getLocationTags } from './base-api';
 
-export const { useGetLocationsQuery, useCreateLocationMutation, useUpdateLocationMutation, useDeleteLocationMutation, useLeaveLocationMutation } = baseApi.injectEndpoints({
+const locationsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getLocations: build.query<Location[], void>({
       query: () => ({ url: '/locations' }),
@@ -11,6 +12,13 @@ export const { useGetLocationsQuery, useCreateLocationMutation, useUpdateLocatio
     createLocation: build.mutation<Location, z.output<typeof LocationInput>>({
       query: (data) => ({ method: 'POST', url: '/locations', data }),
       invalidatesTags: ['Account'],
+      // The next setup step needs the location before the refetch completes.
+      async onQueryStarted(_fields, { dispatch, queryFulfilled }) {
+        const { data: created } = await queryFulfilled.catch(() => ({ data: null }));
+        if (!created) return;
+        dispatch(locationsApi.util.updateQueryData('getLocations', undefined, (locations) => [...locations.filter(({ id }) => id !== created.id), created]));
+        dispatch(locationSelected(created.id));
+      },
     }),
     updateLocation: build.mutation<Location, { id: string } & z.output<typeof LocationPatch>>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/locations/${id}`, data }),
@@ -26,3 +34,5 @@ export const { useGetLocationsQuery, useCreateLocationMutation, useUpdateLocatio
     }),
   }),
 });
+
+export const { useGetLocationsQuery, useCreateLocationMutation, useUpdateLocationMutation, useDeleteLocationMutation, useLeaveLocationMutation } = locationsApi;

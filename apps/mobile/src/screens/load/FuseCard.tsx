@@ -1,0 +1,52 @@
+import { LocationPatch, type Connector } from '@lowtide/contract';
+import { availableAmps, availableKw, sum } from '@lowtide/core';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Divider, IconButton, KeyFigure, Row, Sheet, StatRow, SubmitButton, useSheet } from '@/components';
+import { FuseFields } from '@/components/domain/FuseFields';
+import type { LocationProps } from '@/components/screen/LocationScreen';
+import { useNumberFormatters } from '@/hooks/use-formatters';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useUpdateLocationMutation } from '@/store/api/locations-api';
+
+export function FuseCard({ location, connectors }: LocationProps & { connectors: Connector[] }) {
+  const { t } = useTranslation();
+  const { formatKw, formatAmps } = useNumberFormatters();
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column grow>
+          <KeyFigure label={t('load.mainFuse')} value={`${location.phases} × ${formatAmps(location.mainFuseAmps)}`} />
+        </Column>
+        {location.role === 'owner' && <EditFuseButton location={location} />}
+      </Row>
+      <Divider />
+      <StatRow
+        stats={[
+          { label: t('load.available'), value: formatKw(availableKw(location)), tone: 'green' },
+          { label: t('load.perPhase'), value: formatAmps(availableAmps(location)) },
+          { label: t('load.inUse'), value: formatKw(sum(connectors.map(({ currentKw }) => currentKw))), tone: 'blue' },
+        ]}
+      />
+    </Card>
+  );
+}
+
+function EditFuseButton({ location: { id, mainFuseAmps, phases } }: LocationProps) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const [updateLocation] = useUpdateLocationMutation();
+  const form = useSchemaForm({
+    schema: LocationPatch,
+    defaultValues: { mainFuseAmps: String(mainFuseAmps), phases },
+    onSubmit: (fields) => updateLocation({ id, ...fields }).unwrap().then(sheet.close),
+  });
+  return (
+    <>
+      <IconButton icon="create-outline" tone="green" label={t('load.editFuse')} onPress={sheet.open} />
+      <Sheet sheet={sheet} title={t('load.editFuse')}>
+        <FuseFields control={form.control} />
+        <SubmitButton form={form} label={t('common.save')} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { InvitationInput } from '@lowtide/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, QueryBoundary, ScreenBody, Section, Sheet, SubmitButton, Text, TextField, useSheet } from '@/components';
+import { LeaveLocationButton } from '@/components/domain/LeaveLocationButton';
+import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
+import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useGetMembersQuery, useInviteMemberMutation } from '@/store/api/members-api';
+import { useIsOffline } from '@/store/hooks';
+import { MemberRow } from './MemberRow';
+
+export function MembersScreen() {
+  const { t } = useTranslation();
+  return <LocationScreen title={t('members.title')} Content={Members} />;
+}
+
+function Members({ location }: LocationProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = location.role === 'owner';
+  return (
+    <QueryBoundary query={useGetMembersQuery(location.id, { refetchOnMountOrArgChange: true })}>
+      {(members) => (
+        <ScreenBody footer={isOwner && <InviteButton locationId={location.id} />}>
+          <OwnerOnlyNotice location={location} />
+          <Section title={t('members.household')}>
+            {members.map((member) => <MemberRow key={member.id} member={member} canManage={isOwner && member.role !== 'owner'} />)}
+          </Section>
+          {isOwner ? <Notice text={t('members.explanation')} /> : <LeaveLocationButton location={location} onLeft={() => navigation.goBack()} />}
+        </ScreenBody>
+      )}
+    </QueryBoundary>
+  );
+}
+
+function InviteButton({ locationId }: { locationId: string }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const sheet = useSheet();
+  const [inviteMember] = useInviteMemberMutation();
+  const form = useSchemaForm({
+    schema: InvitationInput,
+    defaultValues: { email: '' },
+    async onSubmit({ email }) {
+      await inviteMember({ locationId, email }).unwrap();
+      form.resetForm();
+      sheet.close();
+    },
+  });
+
+  return (
+    <>
+      <Button icon="person-add-outline" label={t('members.invite')} disabled={isOffline} onPress={sheet.open} />
+      <Sheet sheet={sheet} title={t('members.invite')}>
+        <Text tone="neutral">{t('members.inviteText')}</Text>
+        <TextField control={form.control} name="email" label={t('auth.email')} kind="email" autoComplete="off" icon="mail-outline" returnKeyType="send" onSubmitEditing={form.submitForm} />
+        <SubmitButton form={form} label={t('members.sendInvitation')} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import StepIndicator from 'react-native-step-indicator';
+import { Button, Screen, StackHeader } from '@/components';
+import { promptClosed } from '@/store/auth-slice';
+import { useAppDispatch } from '@/store/hooks';
+import { typography, useColors } from '@/theme';
+import { CarForm } from './car/CarForm';
+import { ChargerSetup } from './charger/ChargerSetup';
+import { LocationForm } from './location/LocationForm';
+
+const STEPS = [
+  { name: 'location', Form: LocationForm },
+  { name: 'charger', Form: ChargerSetup },
+  { name: 'car', Form: CarForm },
+] as const;
+
+export function SetupScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [stepIndex, setStepIndex] = useState(0);
+  const { Form } = STEPS[stepIndex] ?? STEPS[0];
+
+  function advanceStep() {
+    if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);
+    else dispatch(promptClosed('setup'));
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('setup.title')} action={<Button variant="plain" label={t('common.skip')} onPress={advanceStep} />} />}>
+      <Progress stepIndex={stepIndex} />
+      <Form onDone={advanceStep} />
+    </Screen>
+  );
+}
+
+function Progress({ stepIndex }: { stepIndex: number }) {
+  const { t } = useTranslation();
+  const { green, neutral, card, onStrong } = useColors();
+  // StepIndicator copies `customStyles` into state whenever its identity changes.
+  const customStyles = useMemo(
+    () => ({
+      stepIndicatorSize: 28,
+      currentStepIndicatorSize: 32,
+      separatorStrokeWidth: 2,
+      stepStrokeWidth: 1,
+      currentStepStrokeWidth: 2,
+      stepStrokeCurrentColor: green.strong,
+      stepStrokeFinishedColor: green.strong,
+      stepStrokeUnFinishedColor: neutral.border,
+      separatorFinishedColor: green.strong,
+      separatorUnFinishedColor: neutral.border,
+      stepIndicatorCurrentColor: green.tint,
+      stepIndicatorFinishedColor: green.strong,
+      stepIndicatorUnFinishedColor: card,
+      stepIndicatorLabelCurrentColor: green.strong,
+      stepIndicatorLabelFinishedColor: onStrong,
+      stepIndicatorLabelUnFinishedColor: neutral.strong,
+      stepIndicatorLabelFontSize: typography.body.fontSize,
+      currentStepIndicatorLabelFontSize: typography.body.fontSize,
+      labelSize: typography.caption.fontSize,
+      labelColor: neutral.strong,
+      currentStepLabelColor: green.strong,
+    }),
+    [green, neutral, card, onStrong],
+  );
+
+  return (
+    <View accessible role="group" aria-label={t('setup.progress', { step: stepIndex + 1, total: STEPS.length })}>
+      <StepIndicator stepCount={STEPS.length} currentPosition={stepIndex} labels={STEPS.map(({ name }) => t(`setup.${name}`))} customStyles={customStyles} />
+    </View>
+  );
+}
