@@ -10,6 +10,10 @@ const serverUrl = z
   .url("EXPO_PUBLIC_API_URL must be set to the server's address when the app is built.")
   .parse(process.env.EXPO_PUBLIC_API_URL);
 
-const adapters = { backend: createHttpBackend(serverUrl), tokenStore: secureTokenStore, shareCsvFile };
+const adapters = {
+  backend: createHttpBackend(serverUrl),
+  tokenStore: secureTokenStore,
+  shareCsvFile,
+};
 
 registerRootComponent(() => createElement(App, { adapters }));

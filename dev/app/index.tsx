@@ -8,7 +8,8 @@ import { LocalPushBanner } from './LocalPushBanner';
 
 // Browser tests set these keys, so that one build can use a separate server for each test.
 const serverUrl = localStorage.getItem('serverUrl') ?? String(process.env.EXPO_PUBLIC_API_URL);
-const controlUrl = localStorage.getItem('controlUrl') ?? String(process.env.EXPO_PUBLIC_CONTROL_URL);
+const controlUrl =
+  localStorage.getItem('controlUrl') ?? String(process.env.EXPO_PUBLIC_CONTROL_URL);
 const deviceToken = crypto.randomUUID();
 
 const adapters: Adapters = {

@@ -19,12 +19,33 @@ const WARNING: OutlookStyle = { icon: 'warning', tone: 'amber' };
 const FAULT: OutlookStyle = { icon: 'alert-circle', tone: 'red' };
 
 const STYLES_BY_OUTLOOK: Record<Outlook, OutlookStyle> = {
-  offline: WARNING, faulted: FAULT, unavailable: WARNING, unplugged: IDLE,
-  manual: CHARGING, selfStarted: CHARGING, immediate: CHARGING, underLimit: CHARGING, forTarget: CHARGING,
-  shortOfTime: WARNING, pricesMissing: WARNING, scheduled: CHARGING, solar: CHARGING,
-  waitingForPrice: WAITING, waitingForSchedule: WAITING, waitingForSun: WAITING, waitingForThreePhases: WAITING, waitingForFuse: WAITING,
-  full: DONE, targetReached: DONE, stopped: WARNING, noMode: WARNING, nothingPlanned: WARNING,
-  carAsleep: WARNING, needsReplug: WARNING, tooStrongForFuse: FAULT, notObeying: WARNING,
+  offline: WARNING,
+  faulted: FAULT,
+  unavailable: WARNING,
+  unplugged: IDLE,
+  manual: CHARGING,
+  selfStarted: CHARGING,
+  immediate: CHARGING,
+  underLimit: CHARGING,
+  forTarget: CHARGING,
+  shortOfTime: WARNING,
+  pricesMissing: WARNING,
+  scheduled: CHARGING,
+  solar: CHARGING,
+  waitingForPrice: WAITING,
+  waitingForSchedule: WAITING,
+  waitingForSun: WAITING,
+  waitingForThreePhases: WAITING,
+  waitingForFuse: WAITING,
+  full: DONE,
+  targetReached: DONE,
+  stopped: WARNING,
+  noMode: WARNING,
+  nothingPlanned: WARNING,
+  carAsleep: WARNING,
+  needsReplug: WARNING,
+  tooStrongForFuse: FAULT,
+  notObeying: WARNING,
 };
 
 /** Says what `plan` does next and why. `targetText` is the part about the ready-by target. */
@@ -39,9 +60,13 @@ export function usePlanSummary(plan: Plan, { timeZone, currency }: Location) {
   function describeTarget() {
     if (!target) return '';
     const values = { time: formatTime(target.readyAt), energy: formatKwh(target.remainingKwh) };
-    if (target.shortfallKwh > 0) return t('plan.shortfall', { ...values, energy: formatKwh(target.shortfallKwh) });
+    if (target.shortfallKwh > 0)
+      return t('plan.shortfall', { ...values, energy: formatKwh(target.shortfallKwh) });
     if (target.provisional || target.cost === null) return t('plan.provisional', values);
-    return t(target.aboveLimit ? 'plan.readyAboveLimit' : 'plan.ready', { ...values, cost: formatMoney(target.cost, currency) });
+    return t(target.aboveLimit ? 'plan.readyAboveLimit' : 'plan.ready', {
+      ...values,
+      cost: formatMoney(target.cost, currency),
+    });
   }
 
   const style = STYLES_BY_OUTLOOK[outlook];

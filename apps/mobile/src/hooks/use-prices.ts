@@ -8,7 +8,10 @@ import { useGetStrategyQuery } from '@/store/api/strategy-api';
 export function usePrices(location: Location) {
   const { currentData: points } = usePricePoints(location);
   const { gridFeePerKwh } = location;
-  return useMemo(() => (points ?? []).map((point) => toPrice(point, gridFeePerKwh)), [points, gridFeePerKwh]);
+  return useMemo(
+    () => (points ?? []).map((point) => toPrice(point, gridFeePerKwh)),
+    [points, gridFeePerKwh],
+  );
 }
 
 /** The price limit in force, or null in any other mode. */

@@ -1,5 +1,11 @@
 import { problemOf } from '@lowtide/contract';
-import { useForm, type FieldErrors, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import {
+  useForm,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
@@ -21,7 +27,11 @@ export interface FormSubmission {
   formError: string | undefined;
 }
 
-export function useSchemaForm<Values extends FieldValues, Output>({ schema, defaultValues, onSubmit }: SchemaFormOptions<Values, Output>) {
+export function useSchemaForm<Values extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: SchemaFormOptions<Values, Output>) {
   const { t } = useTranslation();
 
   const getSchema = (values: Values) => (typeof schema === 'function' ? schema(values) : schema);
@@ -34,7 +44,10 @@ export function useSchemaForm<Values extends FieldValues, Output>({ schema, defa
       if (!error) return { values, errors: {} };
       const fieldErrors = error.issues.map((issue) => {
         const problem = problemOf(issue);
-        return [issue.path.join('.'), { type: problem.kind, message: t(`problems.${problem.kind}`, { replace: problem }) }];
+        return [
+          issue.path.join('.'),
+          { type: problem.kind, message: t(`problems.${problem.kind}`, { replace: problem }) },
+        ];
       });
       return { values: {}, errors: Object.fromEntries(fieldErrors) as FieldErrors<Values> };
     },
@@ -46,7 +59,9 @@ export function useSchemaForm<Values extends FieldValues, Output>({ schema, defa
       await onSubmit(getSchema(values).parse(values));
     } catch (error) {
       const fieldName = Object.keys(parseError(error).fields ?? {}).find((name) => name in values);
-      form.setError((fieldName as Path<Values> | undefined) ?? 'root', { message: describeError(t, error) });
+      form.setError((fieldName as Path<Values> | undefined) ?? 'root', {
+        message: describeError(t, error),
+      });
     }
   });
 
@@ -55,14 +70,26 @@ export function useSchemaForm<Values extends FieldValues, Output>({ schema, defa
     if (!isSubmitting) void submitValidValues();
   }
 
-  const resetForm = (values = defaultValues) => form.reset(values, { keepDirtyValues: false, keepErrors: false, keepIsSubmitted: false });
+  const resetForm = (values = defaultValues) =>
+    form.reset(values, { keepDirtyValues: false, keepErrors: false, keepIsSubmitted: false });
 
   /** Sets `values` as if the user had entered them. */
   function fillFields(values: Partial<Values>) {
     for (const [name, value] of Object.entries(values)) {
-      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true, shouldValidate: isSubmitted });
+      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, {
+        shouldDirty: true,
+        shouldValidate: isSubmitted,
+      });
     }
   }
 
-  return { ...form, submitForm, resetForm, fillFields, isSubmitting, isDirty, formError: errors.root?.message };
+  return {
+    ...form,
+    submitForm,
+    resetForm,
+    fillFields,
+    isSubmitting,
+    isDirty,
+    formError: errors.root?.message,
+  };
 }

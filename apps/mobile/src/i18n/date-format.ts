@@ -1,4 +1,12 @@
-import { DAY, localDate, localMidnight, localTime, MINUTE, wallClock, type Interval } from '@lowtide/core';
+import {
+  DAY,
+  localDate,
+  localMidnight,
+  localTime,
+  MINUTE,
+  wallClock,
+  type Interval,
+} from '@lowtide/core';
 import { format, parseISO, type Locale } from 'date-fns';
 import type { TFunction } from 'i18next';
 
@@ -12,17 +20,19 @@ const toEpochMs = (instant: Instant) => new Date(instant).getTime();
 export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function formatDuration(t: TFunction, durationMs: number) {
-    const totalMinutes = Math.round(durationMs / MINUTE);
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
-    if (hours === 0) return t('time.minutes', { minutes });
-    return t(minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', { hours, minutes });
-  }
+  const totalMinutes = Math.round(durationMs / MINUTE);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return t('time.minutes', { minutes });
+  return t(minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', { hours, minutes });
+}
 
 /** Every date and time is shown in `timeZone`, whichever zone the phone is in. */
 export function createDateFormatters(t: TFunction, locale: Locale, timeZone: string) {
-  const formatIsoDate = (isoDate: string, pattern: string) => format(parseISO(isoDate), pattern, { locale });
-  const formatDate = (instant: Instant, pattern: string) => formatIsoDate(localDate(toEpochMs(instant), timeZone), pattern);
+  const formatIsoDate = (isoDate: string, pattern: string) =>
+    format(parseISO(isoDate), pattern, { locale });
+  const formatDate = (instant: Instant, pattern: string) =>
+    formatIsoDate(localDate(toEpochMs(instant), timeZone), pattern);
   const formatTime = (instant: Instant) => localTime(toEpochMs(instant), timeZone);
   const formatDay = (instant: Instant) => formatDate(instant, 'EEE d MMM');
 

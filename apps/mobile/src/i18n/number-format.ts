@@ -6,11 +6,20 @@ const NO_BREAK_SPACE = '\u00a0';
 const formatCache = new Map<string, Intl.NumberFormat>();
 
 export function createNumberFormatters(locale: string) {
-  function format(value: number, minDigits: number, maxDigits: number, options?: Intl.NumberFormatOptions) {
+  function format(
+    value: number,
+    minDigits: number,
+    maxDigits: number,
+    options?: Intl.NumberFormatOptions,
+  ) {
     const cacheKey = JSON.stringify([locale, minDigits, maxDigits, options]);
     const numberFormat =
       formatCache.get(cacheKey) ??
-      new Intl.NumberFormat(locale, { ...options, minimumFractionDigits: minDigits, maximumFractionDigits: maxDigits });
+      new Intl.NumberFormat(locale, {
+        ...options,
+        minimumFractionDigits: minDigits,
+        maximumFractionDigits: maxDigits,
+      });
     formatCache.set(cacheKey, numberFormat);
     return numberFormat.format(value);
   }
@@ -26,10 +35,12 @@ export function createNumberFormatters(locale: string) {
     formatFixed: (value: number, digits: number) => format(value, digits, digits),
     formatPrice: (pricePerKwh: number, currency: string) => formatMoney(pricePerKwh, currency, 4),
     /** `€/kWh` */
-    formatPriceUnit: (currency: string) => `${formatMoney(0, currency, 0).replace(/[0\s]/g, '')}/kWh`,
+    formatPriceUnit: (currency: string) =>
+      `${formatMoney(0, currency, 0).replace(/[0\s]/g, '')}/kWh`,
     formatPercent: (fraction: number) => format(fraction, 0, 0, { style: 'percent' }),
     formatKw: (kw: number) => formatQuantity(kw, 'kW', 2),
-    formatKwh: (kwh: number, maxDigits = kwh < 100 ? 1 : 0) => formatQuantity(kwh, 'kWh', maxDigits),
+    formatKwh: (kwh: number, maxDigits = kwh < 100 ? 1 : 0) =>
+      formatQuantity(kwh, 'kWh', maxDigits),
     formatAmps: (amps: number) => formatQuantity(amps, 'A', 1),
     /** The initial text of a number field. */
     formatInput: (value: number | null | undefined, minDigits = 0) =>

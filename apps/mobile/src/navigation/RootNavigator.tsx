@@ -42,9 +42,12 @@ function SignedInNavigator() {
   const isInvitedMember = locationsQuery.data?.some(({ role }) => role === 'member');
 
   function renderScreens() {
-    if (prompts.newPassword) return <Stack.Screen name="NewPasswordPrompt" component={NewPasswordPromptScreen} />;
-    if (prompts.emailProof) return <Stack.Screen name="EmailProofPrompt" component={EmailProofPromptScreen} />;
-    if (prompts.setup && !isInvitedMember) return <Stack.Screen name="Setup" component={SetupScreen} />;
+    if (prompts.newPassword)
+      return <Stack.Screen name="NewPasswordPrompt" component={NewPasswordPromptScreen} />;
+    if (prompts.emailProof)
+      return <Stack.Screen name="EmailProofPrompt" component={EmailProofPromptScreen} />;
+    if (prompts.setup && !isInvitedMember)
+      return <Stack.Screen name="Setup" component={SetupScreen} />;
     return (
       <>
         <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -80,7 +83,11 @@ function SignedInNavigator() {
 function StackContainer({ children }: PropsWithChildren) {
   const { scheme, page } = useColors();
   const theme = useMemo(
-    () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: page } }),
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: page },
+    }),
     [scheme, page],
   );
   return (

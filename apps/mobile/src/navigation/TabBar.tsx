@@ -5,7 +5,13 @@ import { Icon, Text, Touchable } from '@/components';
 import { createStyles, radii, sizes, spacing, useColors } from '@/theme';
 import type { TabName } from './routes';
 
-const TAB_ICONS = { Prices: 'stats-chart', Strategy: 'options', Home: 'flash', Sessions: 'receipt', More: 'grid' } as const;
+const TAB_ICONS = {
+  Prices: 'stats-chart',
+  Strategy: 'options',
+  Home: 'flash',
+  Sessions: 'receipt',
+  More: 'grid',
+} as const;
 
 const CAPSULE_HEIGHT = 64;
 const DISC_SIZE = 54;
@@ -17,7 +23,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       <View style={styles.capsule} />
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
@@ -25,13 +34,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const tone = isFocused ? 'green' : 'neutral';
         const icon = isFocused ? TAB_ICONS[name] : (`${TAB_ICONS[name]}-outline` as const);
         return (
-          <Touchable key={route.key} role="tab" aria-selected={isFocused} onPress={() => navigation.navigate(name)} style={styles.tab}>
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isFocused}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
             {name === 'Home' ? (
-              <View style={styles.disc}><Icon name={icon} size={26} color={colors.onStrong} /></View>
+              <View style={styles.disc}>
+                <Icon name={icon} size={26} color={colors.onStrong} />
+              </View>
             ) : (
-              <View style={[styles.iconPill, isFocused && styles.focusedPill]}><Icon name={icon} tone={tone} /></View>
+              <View style={[styles.iconPill, isFocused && styles.focusedPill]}>
+                <Icon name={icon} tone={tone} />
+              </View>
             )}
-            <Text variant="tag" tone={tone} numberOfLines={1} allowFontScaling={false}>{t(`tabs.${name}`)}</Text>
+            <Text variant="tag" tone={tone} numberOfLines={1} allowFontScaling={false}>
+              {t(`tabs.${name}`)}
+            </Text>
           </Touchable>
         );
       })}
@@ -40,10 +61,45 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { height: CAPSULE_HEIGHT + DISC_OVERHANG, flexDirection: 'row', alignItems: 'flex-end', marginTop: -sizes.tabBarOverlap, marginHorizontal: spacing.md, paddingHorizontal: spacing.sm, pointerEvents: 'box-none' },
-  capsule: { position: 'absolute', left: 0, right: 0, bottom: 0, height: CAPSULE_HEIGHT, borderWidth: 1, borderColor: colors.border, borderRadius: radii.pill, backgroundColor: colors.card, boxShadow: colors.raisedShadow },
-  tab: { flex: 1, minHeight: CAPSULE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: spacing.sm },
+  bar: {
+    height: CAPSULE_HEIGHT + DISC_OVERHANG,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginTop: -sizes.tabBarOverlap,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: CAPSULE_HEIGHT,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: colors.raisedShadow,
+  },
+  tab: {
+    flex: 1,
+    minHeight: CAPSULE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: spacing.sm,
+  },
   iconPill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.lg },
   focusedPill: { backgroundColor: colors.green.tint },
-  disc: { width: DISC_SIZE, height: DISC_SIZE, alignItems: 'center', justifyContent: 'center', borderWidth: 3, borderColor: colors.card, borderRadius: radii.pill, backgroundColor: colors.green.strong },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.green.strong,
+  },
 }));

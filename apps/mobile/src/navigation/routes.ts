@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type TabName = 'Prices' | 'Strategy' | 'Home' | 'Sessions' | 'More';
 export type TabParamList = Record<TabName, undefined>;
@@ -30,7 +33,10 @@ type StackParamList = {
 
 export const Stack = createNativeStackNavigator<StackParamList>();
 
-export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
 
 type RootStack = typeof Stack;
 

@@ -6,7 +6,12 @@ import type { LiveEvent, LiveListener } from './adapters';
 const REJECTED_RETRY_DELAY_MS = 2000;
 
 export function openLiveConnection(serverUrl: string, token: string, listener: LiveListener) {
-  const socket = io(serverUrl, { auth: { token }, transports: ['websocket'], forceNew: true, timeout: 5000 });
+  const socket = io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    timeout: 5000,
+  });
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleFailure() {
@@ -20,7 +25,9 @@ export function openLiveConnection(serverUrl: string, token: string, listener: L
     socket.disconnect();
   }
 
-  socket.onAny((name: string, payload: unknown) => listener.onEvent({ name, payload } as LiveEvent));
+  socket.onAny((name: string, payload: unknown) =>
+    listener.onEvent({ name, payload } as LiveEvent),
+  );
   socket.on('connect', () => listener.onStatusChange('online'));
   socket.on('connect_error', (error) => {
     if (error.message === 'signedOut') listener.onUnauthorized();

@@ -19,7 +19,9 @@ export function CacheSubscriptions() {
   useGetMarketQuery();
   useGetOwnCarsQuery();
   const { data: locations = [] } = useGetLocationsQuery();
-  return locations.map((location) => <LocationSubscriptions key={location.id} location={location} />);
+  return locations.map((location) => (
+    <LocationSubscriptions key={location.id} location={location} />
+  ));
 }
 
 function LocationSubscriptions({ location }: { location: Location }) {

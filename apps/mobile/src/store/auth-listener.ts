@@ -6,7 +6,10 @@ import { signedIn, signedOut } from './auth-slice';
 import { connectionChanged } from './connection-slice';
 
 /** Keeps the keychain, the persisted cache and the push registration in step with the account. */
-export function createAuthListener({ tokenStore, getDeviceToken }: Adapters, flushCache: () => Promise<unknown>) {
+export function createAuthListener(
+  { tokenStore, getDeviceToken }: Adapters,
+  flushCache: () => Promise<unknown>,
+) {
   const listener = createListenerMiddleware();
 
   listener.startListening({
@@ -27,7 +30,9 @@ export function createAuthListener({ tokenStore, getDeviceToken }: Adapters, flu
     actionCreator: connectionChanged,
     async effect({ payload }, { dispatch }) {
       if (payload.status !== 'online' || !getDeviceToken) return;
-      await dispatch(accountApi.endpoints.registerDevice.initiate(await getDeviceToken(), { track: false }));
+      await dispatch(
+        accountApi.endpoints.registerDevice.initiate(await getDeviceToken(), { track: false }),
+      );
     },
   });
 

@@ -16,8 +16,15 @@ export const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
-    tokenRestored: (_state, { payload }: PayloadAction<string>) => ({ isRestored: true, token: payload, prompts: {} }),
-    signedIn: (_state, { payload }: PayloadAction<SignedIn & { isPasswordForgotten?: boolean }>) => ({
+    tokenRestored: (_state, { payload }: PayloadAction<string>) => ({
+      isRestored: true,
+      token: payload,
+      prompts: {},
+    }),
+    signedIn: (
+      _state,
+      { payload }: PayloadAction<SignedIn & { isPasswordForgotten?: boolean }>,
+    ) => ({
       isRestored: true,
       token: payload.token,
       prompts: {

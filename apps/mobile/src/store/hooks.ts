@@ -7,4 +7,5 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export const useIsOnline = () => useAppSelector(({ connection }) => connection.status === 'online');
 
 /** False while the first connection attempt is under way, and while signed out. */
-export const useIsOffline = () => useAppSelector(({ connection }) => connection.status === 'offline');
+export const useIsOffline = () =>
+  useAppSelector(({ connection }) => connection.status === 'offline');

@@ -1,4 +1,11 @@
-import { combineReducers, configureStore, isAnyOf, type Action, type ThunkAction, type ThunkDispatch } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  isAnyOf,
+  type Action,
+  type ThunkAction,
+  type ThunkDispatch,
+} from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import type { Adapters } from '@/services/adapters';
 import { baseApi } from './api/base-api';
@@ -25,7 +32,10 @@ const isAccountChange = isAnyOf(signedIn, signedOut);
 
 /** Only the device's preferences outlive an account. */
 function rootReducer(state: RootState | undefined, action: Action): RootState {
-  return combinedReducer(isAccountChange(action) ? { preferences: state?.preferences } : state, action);
+  return combinedReducer(
+    isAccountChange(action) ? { preferences: state?.preferences } : state,
+    action,
+  );
 }
 
 export function createAppStore(adapters: Adapters) {
@@ -34,7 +44,11 @@ export function createAppStore(adapters: Adapters) {
     reducer: withPersistence(rootReducer),
     middleware: (getDefaultMiddleware) =>
       // The two development checks walk the whole cache on every action.
-      getDefaultMiddleware({ thunk: { extraArgument: adapters }, serializableCheck: false, immutableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument: adapters },
+        serializableCheck: false,
+        immutableCheck: false,
+      })
         .prepend(authListener.middleware)
         .concat(baseApi.middleware),
   });

@@ -21,7 +21,9 @@ function assignChanges<Value extends object>(draft: Value, update: Value) {
 
 const patchConnector = (connector: LivePayloads['connector:update']) =>
   chargersApi.util.updateQueryData('getChargers', connector.locationId, (chargers) => {
-    const cached = chargers.flatMap(({ connectors }) => connectors).find(({ id }) => id === connector.id);
+    const cached = chargers
+      .flatMap(({ connectors }) => connectors)
+      .find(({ id }) => id === connector.id);
     if (cached) assignChanges(cached, connector);
   });
 
@@ -35,8 +37,11 @@ const patchCharger = (charger: LivePayloads['charger:status']) =>
 const reconcileChargers =
   ({ id, locationId }: { id: string; locationId: string }): AppThunk =>
   (dispatch, getState) => {
-    const { data = [], isLoading } = chargersApi.endpoints.getChargers.select(locationId)(getState());
-    const isCached = data.flatMap((charger) => [charger, ...charger.connectors]).some((item) => item.id === id);
+    const { data = [], isLoading } =
+      chargersApi.endpoints.getChargers.select(locationId)(getState());
+    const isCached = data
+      .flatMap((charger) => [charger, ...charger.connectors])
+      .some((item) => item.id === id);
     if (isLoading || !isCached) dispatch(invalidateTags([{ type: 'Chargers', id: locationId }]));
   };
 
@@ -44,21 +49,28 @@ const applySessionUpdate =
   (session: Session): AppThunk =>
   (dispatch, getState) => {
     const { id, locationId } = session;
-    const patches = sessionsApi.util.selectCachedArgsForQuery(getState(), 'getSessions').map((args) => {
-      let isPatched = false;
-      dispatch(
-        sessionsApi.util.updateQueryData('getSessions', args, ({ pages }) => {
-          const cached = pages[0]?.items.find((item) => item.id === id);
-          if (cached?.status !== session.status || cached.carId !== session.carId) return;
-          Object.assign(cached, session);
-          isPatched = true;
-        }),
-      );
-      return isPatched;
-    });
+    const patches = sessionsApi.util
+      .selectCachedArgsForQuery(getState(), 'getSessions')
+      .map((args) => {
+        let isPatched = false;
+        dispatch(
+          sessionsApi.util.updateQueryData('getSessions', args, ({ pages }) => {
+            const cached = pages[0]?.items.find((item) => item.id === id);
+            if (cached?.status !== session.status || cached.carId !== session.carId) return;
+            Object.assign(cached, session);
+            isPatched = true;
+          }),
+        );
+        return isPatched;
+      });
     // A new session, or a new status or car, changes which rows a list has and in what order.
     if (!patches.some(Boolean)) dispatch(invalidateTags([{ type: 'Sessions', id: locationId }]));
-    dispatch(invalidateTags([{ type: 'MonthTotals', id: locationId }, { type: 'Session', id }]));
+    dispatch(
+      invalidateTags([
+        { type: 'MonthTotals', id: locationId },
+        { type: 'Session', id },
+      ]),
+    );
   };
 
 const applyLiveEvent =

@@ -35,11 +35,16 @@ function selectPersistedCache({ queries, provided }: RootState['api']) {
       .slice(0, maxEntries),
   );
   const settledEntries = entries.map(([cacheKey, query]) => {
-    const data = query?.endpointName === 'getSessions' ? keepFirstPage(query.data as InfiniteData<unknown, unknown>) : query?.data;
+    const data =
+      query?.endpointName === 'getSessions'
+        ? keepFirstPage(query.data as InfiniteData<unknown, unknown>)
+        : query?.data;
     // RTK Query drops a pending entry on rehydration, even one that has data.
     return [cacheKey, { ...query, data, status: QueryStatus.fulfilled, error: undefined }] as const;
   });
-  const tagEntries = entries.map(([cacheKey]) => [cacheKey, provided.keys[cacheKey as keyof typeof provided.keys]] as const);
+  const tagEntries = entries.map(
+    ([cacheKey]) => [cacheKey, provided.keys[cacheKey as keyof typeof provided.keys]] as const,
+  );
   return {
     queries: Object.fromEntries(settledEntries),
     mutations: {},

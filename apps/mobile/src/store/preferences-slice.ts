@@ -14,7 +14,10 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesChanged: (state, { payload }: PayloadAction<Partial<PreferencesState>>) => ({ ...state, ...payload }),
+    preferencesChanged: (state, { payload }: PayloadAction<Partial<PreferencesState>>) => ({
+      ...state,
+      ...payload,
+    }),
   },
 });
 

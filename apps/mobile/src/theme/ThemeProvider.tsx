@@ -7,7 +7,10 @@ export type Appearance = Palette['scheme'] | 'system';
 
 const PaletteContext = createContext(palettes.light);
 
-export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appearance: Appearance }>) {
+export function ThemeProvider({
+  appearance,
+  children,
+}: PropsWithChildren<{ appearance: Appearance }>) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return (
@@ -21,7 +24,9 @@ export function ThemeProvider({ appearance, children }: PropsWithChildren<{ appe
 export const useColors = () => use(PaletteContext);
 
 /** Builds a style sheet for each palette once, and returns a hook that selects the current one. */
-export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(defineStyles: (colors: Palette) => Styles) {
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Palette) => Styles,
+) {
   const sheets = {
     light: StyleSheet.create(defineStyles(palettes.light)),
     dark: StyleSheet.create(defineStyles(palettes.dark)),

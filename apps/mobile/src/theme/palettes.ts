@@ -25,7 +25,13 @@ export interface Palette extends Record<Tone, ToneColors> {
 }
 
 /** The logo and the welcome banner look the same in both schemes. */
-export const brandColors = { emerald: '#10B981', mint: '#6EE7B7', deep: '#052E24', dim: '#1B5344', white: '#FFFFFF' };
+export const brandColors = {
+  emerald: '#10B981',
+  mint: '#6EE7B7',
+  deep: '#052E24',
+  dim: '#1B5344',
+  white: '#FFFFFF',
+};
 
 export const palettes: Record<Palette['scheme'], Palette> = {
   light: {

@@ -28,6 +28,12 @@ export const typography = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-  overline: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0.6, textTransform: 'uppercase' },
+  overline: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;

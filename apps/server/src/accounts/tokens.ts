@@ -24,14 +24,12 @@ export async function issueToken(
   method: SignInMethod,
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db
-    .insert(tokens)
-    .values({
-      hash: digest(token),
-      userId,
-      expiresAt: now() + LIFETIME_MS,
-      passwordResetUntil: method === 'code' ? now() + PASSWORD_RESET_WINDOW_MS : null,
-    });
+  await db.insert(tokens).values({
+    hash: digest(token),
+    userId,
+    expiresAt: now() + LIFETIME_MS,
+    passwordResetUntil: method === 'code' ? now() + PASSWORD_RESET_WINDOW_MS : null,
+  });
   return token;
 }
 

@@ -14,9 +14,19 @@ export interface ButtonProps {
   isLoading?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'filled', tone = 'green', icon, disabled, isLoading }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  tone = 'green',
+  icon,
+  disabled,
+  isLoading,
+}: ButtonProps) {
   const colors = useColors();
-  const { strong, tint } = disabled ? { strong: colors.neutral.strong, tint: colors.border } : colors[tone];
+  const { strong, tint } = disabled
+    ? { strong: colors.neutral.strong, tint: colors.border }
+    : colors[tone];
   const isFilled = variant === 'filled' && !disabled;
   const color = isFilled ? colors.onStrong : strong;
   return (
@@ -24,9 +34,16 @@ export function Button({ label, onPress, variant = 'filled', tone = 'green', ico
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, variant === 'plain' ? styles.plain : { backgroundColor: isFilled ? strong : tint }]}
+      style={[
+        styles.button,
+        variant === 'plain' ? styles.plain : { backgroundColor: isFilled ? strong : tint },
+      ]}
     >
-      {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={color} />
+      )}
       <Text variant={variant === 'plain' ? 'label' : 'action'} align="center" style={{ color }}>
         {label}
       </Text>
@@ -44,5 +61,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
   },
-  plain: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  plain: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -11,7 +11,14 @@ interface CardProps {
   onPress?: () => void;
 }
 
-export function Card({ tone, padding = 'lg', gap = 'md', grow, onPress, children }: PropsWithChildren<CardProps>) {
+export function Card({
+  tone,
+  padding = 'lg',
+  gap = 'md',
+  grow,
+  onPress,
+  children,
+}: PropsWithChildren<CardProps>) {
   const colors = useColors();
   const style = [
     useStyles().card,
@@ -20,9 +27,19 @@ export function Card({ tone, padding = 'lg', gap = 'md', grow, onPress, children
     grow && { flex: 1 },
   ];
   if (!onPress) return <View style={style}>{children}</View>;
-  return <Touchable onPress={onPress} style={style}>{children}</Touchable>;
+  return (
+    <Touchable onPress={onPress} style={style}>
+      {children}
+    </Touchable>
+  );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.lg, backgroundColor: colors.card, boxShadow: colors.cardShadow },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+    boxShadow: colors.cardShadow,
+  },
 }));

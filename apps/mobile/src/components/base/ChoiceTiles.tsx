@@ -5,7 +5,13 @@ import type { RadioGroupProps } from './Segments';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function ChoiceTiles<Value>({ label, options, value, onChange, disabled }: RadioGroupProps<Value>) {
+export function ChoiceTiles<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: RadioGroupProps<Value>) {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} align="stretch">
@@ -21,7 +27,14 @@ export function ChoiceTiles<Value>({ label, options, value, onChange, disabled }
             style={[styles.tile, isSelected ? styles.selected : disabled && styles.disabled]}
           >
             {option.icon && <IconTile name={option.icon} tone={option.tone} />}
-            <Text variant="tag" align="center" tone={isSelected ? 'green' : 'neutral'} maxFontSizeMultiplier={1.15}>{option.label}</Text>
+            <Text
+              variant="tag"
+              align="center"
+              tone={isSelected ? 'green' : 'neutral'}
+              maxFontSizeMultiplier={1.15}
+            >
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -30,7 +43,16 @@ export function ChoiceTiles<Value>({ label, options, value, onChange, disabled }
 }
 
 const useStyles = createStyles((colors) => ({
-  tile: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md, borderWidth: 1, borderColor: colors.border, borderRadius: radii.lg, backgroundColor: colors.card },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+  },
   selected: { borderColor: colors.green.vivid, boxShadow: `0 0 0 1px ${colors.green.vivid}` },
   disabled: { opacity: opacities.disabled },
 }));

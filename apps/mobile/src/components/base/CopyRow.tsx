@@ -22,8 +22,12 @@ export function CopyRow({ label, value }: { label: string; value: string }) {
   return (
     <Row style={styles.row}>
       <Column grow>
-        <Text variant="caption" tone="neutral">{label}</Text>
-        <Text variant="action" selectable>{value}</Text>
+        <Text variant="caption" tone="neutral">
+          {label}
+        </Text>
+        <Text variant="action" selectable>
+          {value}
+        </Text>
       </Column>
       <IconButton
         icon={isCopied ? 'checkmark' : 'copy-outline'}
@@ -35,4 +39,6 @@ export function CopyRow({ label, value }: { label: string; value: string }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm, marginRight: -spacing.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm, marginRight: -spacing.sm },
+});

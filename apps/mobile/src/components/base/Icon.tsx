@@ -19,7 +19,16 @@ export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps & {
 export function IconTile({ name, size = sizes.iconTile, tone = 'green' }: IconProps) {
   const backgroundColor = useColors()[tone].tint;
   return (
-    <View style={{ width: size, height: size, borderRadius: size / 3.2, backgroundColor, alignItems: 'center', justifyContent: 'center' }}>
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 3.2,
+        backgroundColor,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
       <Icon name={name} size={size * 0.52} tone={tone} />
     </View>
   );

@@ -17,13 +17,27 @@ export function IconButton({ icon, label, onPress, tone, disabled, isLoading }: 
   const colors = useColors();
   const color = tone ? colors[tone].strong : colors.text;
   return (
-    <Touchable aria-label={label} disabled={disabled || isLoading} onPress={onPress} style={[styles.button, disabled && styles.disabled]}>
-      {isLoading ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} size={22} color={color} />}
+    <Touchable
+      aria-label={label}
+      disabled={disabled || isLoading}
+      onPress={onPress}
+      style={[styles.button, disabled && styles.disabled]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <Icon name={icon} size={22} color={color} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disabled: { opacity: opacities.disabled },
 });

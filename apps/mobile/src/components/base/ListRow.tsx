@@ -21,8 +21,14 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
     <Row gap="md" style={styles.row}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <Column grow>
-        <Text variant="label" numberOfLines={2}>{title}</Text>
-        {subtitle ? <Text variant="caption" tone="neutral">{subtitle}</Text> : null}
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="neutral">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {trailing}
       {onPress && <Icon name="chevron-forward" size={18} />}
@@ -35,7 +41,9 @@ export function KeyValueRow({ label, value }: { label: string; value: string }) 
   return (
     <Row gap="lg" align="flex-start" style={styles.keyValueRow}>
       <Text tone="neutral">{label}</Text>
-      <Text variant="label" align="right" grow>{value}</Text>
+      <Text variant="label" align="right" grow>
+        {value}
+      </Text>
     </Row>
   );
 }

@@ -22,12 +22,19 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   red: 'alert-circle-outline',
 };
 
-export function Notice({ text, tone = 'neutral', icon = DEFAULT_ICONS[tone], action }: NoticeProps) {
+export function Notice({
+  text,
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: NoticeProps) {
   const backgroundColor = useColors()[tone].tint;
   return (
     <Row role={tone === 'red' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} tone={tone} />
-      <Text tone={tone} grow style={styles.text}>{text}</Text>
+      <Text tone={tone} grow style={styles.text}>
+        {text}
+      </Text>
       {action && <Button variant="plain" tone={tone} {...action} />}
     </Row>
   );
@@ -37,7 +44,13 @@ export function Notice({ text, tone = 'neutral', icon = DEFAULT_ICONS[tone], act
 export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
   if (!error) return null;
-  return <Notice tone="red" text={describeError(t, error)} action={onRetry && { label: t('common.retry'), onPress: onRetry }} />;
+  return (
+    <Notice
+      tone="red"
+      text={describeError(t, error)}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,11 @@ import { DividedList, Row } from './layout';
 import { Text } from './Text';
 
 /** A card of divided rows, with an optional title and `accessory` beside it. */
-export function Section({ title, accessory, children }: PropsWithChildren<{ title?: string; accessory?: ReactNode }>) {
+export function Section({
+  title,
+  accessory,
+  children,
+}: PropsWithChildren<{ title?: string; accessory?: ReactNode }>) {
   return (
     <Card padding="none">
       <View style={styles.content}>
@@ -23,7 +27,11 @@ export function Section({ title, accessory, children }: PropsWithChildren<{ titl
 }
 
 export function CardTitle({ title }: { title: string }) {
-  return <Text role="heading" variant="action" style={styles.title}>{title}</Text>;
+  return (
+    <Text role="heading" variant="action" style={styles.title}>
+      {title}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -22,16 +22,39 @@ export interface RadioGroupProps<Value> {
 }
 
 /** A segmented control that scrolls sideways when its options do not fit. */
-export function Segments<Value>({ label, options, value, onChange, disabled }: RadioGroupProps<Value>) {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: RadioGroupProps<Value>) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal role="radiogroup" aria-label={label} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.track} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={String(option.value)} role="radio" aria-checked={isSelected} disabled={disabled} onPress={() => onChange(option.value)} style={[styles.segment, isSelected && styles.selected]}>
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
             {option.icon && <Icon name={option.icon} size={14} tone={option.tone} />}
-            <Text variant="label" tone={isSelected ? 'green' : 'neutral'} numberOfLines={1}>{option.label}</Text>
+            <Text variant="label" tone={isSelected ? 'green' : 'neutral'} numberOfLines={1}>
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -40,7 +63,14 @@ export function Segments<Value>({ label, options, value, onChange, disabled }: R
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexGrow: 0, flexShrink: 0, borderWidth: 1, borderColor: colors.border, borderRadius: radii.md, backgroundColor: colors.card },
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
   content: { flexGrow: 1, padding: 1 },
   segment: {
     flexGrow: 1,

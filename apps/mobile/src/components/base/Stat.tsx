@@ -15,8 +15,12 @@ export function StatRow({ stats }: { stats: StatProps[] }) {
     <Row wrap justify="space-between" align="flex-start">
       {stats.map(({ label, value, tone }) => (
         <Column key={label} accessible>
-          <Text variant="action" tone={tone}>{value}</Text>
-          <Text variant="caption" tone="neutral">{label}</Text>
+          <Text variant="action" tone={tone}>
+            {value}
+          </Text>
+          <Text variant="caption" tone="neutral">
+            {label}
+          </Text>
         </Column>
       ))}
     </Row>
@@ -27,13 +31,26 @@ export function StatRow({ stats }: { stats: StatProps[] }) {
 const MAX_FIGURE_LENGTH = 10;
 
 /** The oversized figure that a card leads with. */
-export function KeyFigure({ label, value, unit, tone, accessory }: StatProps & { unit?: string; accessory?: ReactNode }) {
+export function KeyFigure({
+  label,
+  value,
+  unit,
+  tone,
+  accessory,
+}: StatProps & { unit?: string; accessory?: ReactNode }) {
   const variant: TextVariant = value.length > MAX_FIGURE_LENGTH ? 'headline' : 'figure';
   return (
     <Column accessible>
-      <Row gap="xs"><Text variant="overline" tone="neutral" grow>{label}</Text>{accessory}</Row>
+      <Row gap="xs">
+        <Text variant="overline" tone="neutral" grow>
+          {label}
+        </Text>
+        {accessory}
+      </Row>
       <Row gap="xs" align="baseline">
-        <Text variant={variant} tone={tone}>{value}</Text>
+        <Text variant={variant} tone={tone}>
+          {value}
+        </Text>
         {unit !== undefined && <Text tone="neutral">{unit}</Text>}
       </Row>
     </Column>

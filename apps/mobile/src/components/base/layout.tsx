@@ -15,7 +15,13 @@ export function Column({ gap = 'none', align, justify, grow, style, ...props }: 
   return <View {...props} style={[layout, grow && { flex: 1 }, style]} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: FlexProps & { wrap?: boolean }) {
   const direction: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
   return <Column {...props} gap={gap} align={align} style={[direction, style]} />;
 }
@@ -24,7 +30,9 @@ export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: Fle
 export function EqualColumns({ children }: PropsWithChildren) {
   return (
     <Row gap="md" align="flex-start">
-      {Children.map(children, (child) => <Column grow>{child}</Column>)}
+      {Children.map(children, (child) => (
+        <Column grow>{child}</Column>
+      ))}
     </Row>
   );
 }

@@ -5,7 +5,19 @@ import type { Scale } from './TimeChart';
 const MIN_HEIGHT = 1.5;
 
 /** A bar from zero to `value`, as wide as `span`. */
-export function Bar({ x, y, span, value, fill }: { x: Scale; y: Scale; span: Interval; value: number; fill: string }) {
+export function Bar({
+  x,
+  y,
+  span,
+  value,
+  fill,
+}: {
+  x: Scale;
+  y: Scale;
+  span: Interval;
+  value: number;
+  fill: string;
+}) {
   const slotWidth = x(span.to) - x(span.from);
   const gap = Math.min(2, slotWidth / 4);
   return (

@@ -16,17 +16,31 @@ interface LegendItem {
 export function Legend({ items }: { items: LegendItem[] }) {
   return (
     <Row wrap aria-hidden style={styles.legend}>
-      {items.filter(({ isHidden }) => !isHidden).map(({ label, color, shape }) => (
-        <Row key={label} gap="xs">
-          <Svg width={12} height={12}>
-{shape === 'bar' && <Rect x={1} y={1} width={10} height={10} rx={3} fill={color} />}
-{shape === 'dot' && <Circle cx={6} cy={6} r={3.5} fill={color} />}
-{shape === 'line' && <Rect y={4} width={12} height={4} rx={2} fill={color} />}
-{shape === 'dashedLine' && <Line x1={0} x2={12} y1={6} y2={6} stroke={color} strokeWidth={1.5} strokeDasharray={DASH_PATTERN} />}
-          </Svg>
-          <Text variant="caption" tone="neutral">{label}</Text>
-        </Row>
-      ))}
+      {items
+        .filter(({ isHidden }) => !isHidden)
+        .map(({ label, color, shape }) => (
+          <Row key={label} gap="xs">
+            <Svg width={12} height={12}>
+              {shape === 'bar' && <Rect x={1} y={1} width={10} height={10} rx={3} fill={color} />}
+              {shape === 'dot' && <Circle cx={6} cy={6} r={3.5} fill={color} />}
+              {shape === 'line' && <Rect y={4} width={12} height={4} rx={2} fill={color} />}
+              {shape === 'dashedLine' && (
+                <Line
+                  x1={0}
+                  x2={12}
+                  y1={6}
+                  y2={6}
+                  stroke={color}
+                  strokeWidth={1.5}
+                  strokeDasharray={DASH_PATTERN}
+                />
+              )}
+            </Svg>
+            <Text variant="caption" tone="neutral">
+              {label}
+            </Text>
+          </Row>
+        ))}
     </Row>
   );
 }

@@ -27,7 +27,11 @@ export function PlanChart({ plan, ...props }: PlanChartProps) {
   const { formatPeriod } = useDateFormatters(props.location.timeZone);
   const periods = listChargingPeriods(plan, now);
   const from = floorTo(now, HOUR);
-  const to = Math.max(from + MIN_SPAN_MS, usePrices(props.location).at(-1)?.to ?? 0, periods.at(-1)?.to ?? 0);
+  const to = Math.max(
+    from + MIN_SPAN_MS,
+    usePrices(props.location).at(-1)?.to ?? 0,
+    periods.at(-1)?.to ?? 0,
+  );
   const hiddenCount = periods.length - MAX_LISTED_PERIODS;
 
   return (
@@ -36,7 +40,12 @@ export function PlanChart({ plan, ...props }: PlanChartProps) {
       {periods.length > 0 && (
         <Row wrap gap="xs">
           {periods.slice(0, MAX_LISTED_PERIODS).map((period) => (
-            <Badge key={period.from} tone="blue" icon="flash" label={capitalize(formatPeriod(period, now))} />
+            <Badge
+              key={period.from}
+              tone="blue"
+              icon="flash"
+              label={capitalize(formatPeriod(period, now))}
+            />
           ))}
           {hiddenCount > 0 && <Badge label={t('chart.morePeriods', { count: hiddenCount })} />}
         </Row>

@@ -1,5 +1,15 @@
 import type { Location, Slot } from '@lowtide/contract';
-import { contains, floorTo, fromIsoSpan, HOUR, overlapMs, priceAt, withinLimit, type Interval, type Price } from '@lowtide/core';
+import {
+  contains,
+  floorTo,
+  fromIsoSpan,
+  HOUR,
+  overlapMs,
+  priceAt,
+  withinLimit,
+  type Interval,
+  type Price,
+} from '@lowtide/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Line, Rect } from 'react-native-svg';
@@ -38,8 +48,13 @@ export function PriceChart({ title, location, span, height, priceLimit, slots }:
   const plannedSpans = slots?.map(fromIsoSpan);
 
   function getBarColor(price: Price) {
-    if (plannedSpans) return plannedSpans.some((slot) => overlapMs(slot, price) > 0) ? colors.blue.vivid : colors.neutral.vivid;
-    return priceLimit === null || withinLimit(price.pricePerKwh, priceLimit) ? colors.green.vivid : colors.neutral.vivid;
+    if (plannedSpans)
+      return plannedSpans.some((slot) => overlapMs(slot, price) > 0)
+        ? colors.blue.vivid
+        : colors.neutral.vivid;
+    return priceLimit === null || withinLimit(price.pricePerKwh, priceLimit)
+      ? colors.green.vivid
+      : colors.neutral.vivid;
   }
 
   function describeHour(hourStart: number) {
@@ -62,7 +77,11 @@ export function PriceChart({ title, location, span, height, priceLimit, slots }:
     <Column gap="sm">
       <Row>
         <CardTitle title={title} />
-        <Text variant={touchedHour ? 'tag' : 'caption'} tone={touchedHour ? undefined : 'neutral'} aria-live="polite">
+        <Text
+          variant={touchedHour ? 'tag' : 'caption'}
+          tone={touchedHour ? undefined : 'neutral'}
+          aria-live="polite"
+        >
           {touchedHour ? describeHour(touchedHour) : t('chart.touchHint')}
         </Text>
       </Row>
@@ -77,16 +96,48 @@ export function PriceChart({ title, location, span, height, priceLimit, slots }:
       >
         {({ x, yLeft: y }) => (
           <>
-            {prices.map((price) => <Bar key={price.from} x={x} y={y} span={price} value={price.pricePerKwh} fill={getBarColor(price)} />)}
+            {prices.map((price) => (
+              <Bar
+                key={price.from}
+                x={x}
+                y={y}
+                span={price}
+                value={price.pricePerKwh}
+                fill={getBarColor(price)}
+              />
+            ))}
             {plannedSpans?.map(({ from, to }) => (
-              <Rect key={from} x={x(from)} y={height + 2} width={x(to) - x(from)} height={4} rx={2} fill={colors.blue.vivid} />
+              <Rect
+                key={from}
+                x={x(from)}
+                y={height + 2}
+                width={x(to) - x(from)}
+                height={4}
+                rx={2}
+                fill={colors.blue.vivid}
+              />
             ))}
             {priceLimit !== null && (
-              <Line x1={x(span.from)} x2={x(span.to)} y1={y(priceLimit)} y2={y(priceLimit)} stroke={colors.green.strong} strokeWidth={1.5} strokeDasharray={DASH_PATTERN} />
+              <Line
+                x1={x(span.from)}
+                x2={x(span.to)}
+                y1={y(priceLimit)}
+                y2={y(priceLimit)}
+                stroke={colors.green.strong}
+                strokeWidth={1.5}
+                strokeDasharray={DASH_PATTERN}
+              />
             )}
             {contains(span, now) && (
               <>
-                <Line x1={x(now)} x2={x(now)} y1={4} y2={height} stroke={colors.text} strokeWidth={1.5} />
+                <Line
+                  x1={x(now)}
+                  x2={x(now)}
+                  y1={4}
+                  y2={height}
+                  stroke={colors.text}
+                  strokeWidth={1.5}
+                />
                 <Circle cx={x(now)} cy={4} r={3.5} fill={colors.text} />
               </>
             )}
@@ -97,8 +148,18 @@ export function PriceChart({ title, location, span, height, priceLimit, slots }:
         items={[
           { shape: 'dot', color: colors.text, label: t('chart.now') },
           { shape: 'line', color: colors.blue.vivid, label: t('chart.charging'), isHidden: !slots },
-          { shape: 'bar', color: colors.green.vivid, label: t('chart.withinLimit'), isHidden: slots !== undefined || priceLimit === null },
-          { shape: 'dashedLine', color: colors.green.strong, label: t('chart.limit', { price: formatPrice(priceLimit ?? 0, currency) }), isHidden: priceLimit === null },
+          {
+            shape: 'bar',
+            color: colors.green.vivid,
+            label: t('chart.withinLimit'),
+            isHidden: slots !== undefined || priceLimit === null,
+          },
+          {
+            shape: 'dashedLine',
+            color: colors.green.strong,
+            label: t('chart.limit', { price: formatPrice(priceLimit ?? 0, currency) }),
+            isHidden: priceLimit === null,
+          },
         ]}
       />
     </Column>

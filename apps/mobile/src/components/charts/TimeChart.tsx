@@ -38,7 +38,9 @@ const LABEL_HEIGHT = typography.caption.lineHeight;
 const TICK_COUNT = 3;
 
 const createValueScale = (values: number[], height: number) =>
-  scaleLinear([Math.min(0, ...values), Math.max(0.01, ...values)], [height, LABEL_HEIGHT / 2]).nice(TICK_COUNT);
+  scaleLinear([Math.min(0, ...values), Math.max(0.01, ...values)], [height, LABEL_HEIGHT / 2]).nice(
+    TICK_COUNT,
+  );
 
 /** Whole local hours at the shortest interval whose labels do not overlap. */
 function listTimeTicks(span: Interval, maxTickCount: number, getLocalHour: (at: number) => number) {
@@ -50,7 +52,17 @@ function listTimeTicks(span: Interval, maxTickCount: number, getLocalHour: (at: 
     .filter((_at, index) => index % Math.ceil(minStepHours / stepHours) === 0);
 }
 
-export function TimeChart({ description, span, timeZone, height, leftAxis, rightAxis, cursorAt, onTouch, children }: TimeChartProps) {
+export function TimeChart({
+  description,
+  span,
+  timeZone,
+  height,
+  leftAxis,
+  rightAxis,
+  cursorAt,
+  onTouch,
+  children,
+}: TimeChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const plotRight = width - (rightAxis ? AXIS_WIDTH : spacing.sm);
@@ -63,54 +75,109 @@ export function TimeChart({ description, span, timeZone, height, leftAxis, right
     onTouch(clamp(Math.round(x.invert(nativeEvent.locationX)), span.from, span.to - 1));
 
   return (
-    <View accessible role="img" aria-label={description} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <Row justify="space-between" style={styles.units}>
-        <Text variant="caption" tone={leftAxis.tone ?? 'neutral'}>{leftAxis.unit}</Text>
-        <Text variant="caption" tone="neutral">{rightAxis?.unit}</Text>
+        <Text variant="caption" tone={leftAxis.tone ?? 'neutral'}>
+          {leftAxis.unit}
+        </Text>
+        <Text variant="caption" tone="neutral">
+          {rightAxis?.unit}
+        </Text>
       </Row>
       <View style={{ height: height + spacing.sm + LABEL_HEIGHT }}>
         {width > 0 && (
           <>
             <Svg width={width} height={height + spacing.sm}>
               {yLeft.ticks(TICK_COUNT).map((tick) => (
-                <Line key={tick} x1={AXIS_WIDTH} x2={plotRight} y1={yLeft(tick)} y2={yLeft(tick)} stroke={colors.border} />
+                <Line
+                  key={tick}
+                  x1={AXIS_WIDTH}
+                  x2={plotRight}
+                  y1={yLeft(tick)}
+                  y2={yLeft(tick)}
+                  stroke={colors.border}
+                />
               ))}
               {children({ x, yLeft, yRight })}
-              {cursorAt !== undefined && <Line x1={x(cursorAt)} x2={x(cursorAt)} y1={0} y2={height} stroke={colors.text} />}
+              {cursorAt !== undefined && (
+                <Line x1={x(cursorAt)} x2={x(cursorAt)} y1={0} y2={height} stroke={colors.text} />
+              )}
             </Svg>
             <ValueLabels scale={yLeft} side="left" tone={leftAxis.tone} />
             {rightAxis && <ValueLabels scale={yRight} side="right" />}
             <TimeLabels x={x} span={span} timeZone={timeZone} />
           </>
         )}
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderGrant={handleTouch} onResponderMove={handleTouch} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={handleTouch}
+          onResponderMove={handleTouch}
+        />
       </View>
     </View>
   );
 }
 
-function ValueLabels({ scale, side, tone = 'neutral' }: { scale: Scale; side: 'left' | 'right'; tone?: Tone }) {
+function ValueLabels({
+  scale,
+  side,
+  tone = 'neutral',
+}: {
+  scale: Scale;
+  side: 'left' | 'right';
+  tone?: Tone;
+}) {
   const { formatFixed } = useNumberFormatters();
   const ticks = scale.ticks(TICK_COUNT);
   const [firstTick = 0, secondTick = 1] = ticks;
   const digits = Math.max(0, Math.ceil(-Math.log10(secondTick - firstTick) - 1e-9));
   return ticks.map((tick) => (
-    <Text key={tick} variant="caption" tone={tone} allowFontScaling={false} style={[styles.label, { [side]: 0, top: scale(tick) - LABEL_HEIGHT / 2 }]}>
+    <Text
+      key={tick}
+      variant="caption"
+      tone={tone}
+      allowFontScaling={false}
+      style={[styles.label, { [side]: 0, top: scale(tick) - LABEL_HEIGHT / 2 }]}
+    >
       {formatFixed(tick, digits)}
     </Text>
   ));
 }
 
-function TimeLabels({ x, span: { from, to }, timeZone }: { x: Scale; span: Interval; timeZone: string }) {
+function TimeLabels({
+  x,
+  span: { from, to },
+  timeZone,
+}: {
+  x: Scale;
+  span: Interval;
+  timeZone: string;
+}) {
   const { formatTime, formatDate, getLocalHour } = useDateFormatters(timeZone);
   const maxTickCount = (x(to) - x(from)) / TIME_LABEL_WIDTH;
-  const hourTicks = useMemo(() => listTimeTicks({ from, to }, maxTickCount, getLocalHour), [from, to, maxTickCount, getLocalHour]);
+  const hourTicks = useMemo(
+    () => listTimeTicks({ from, to }, maxTickCount, getLocalHour),
+    [from, to, maxTickCount, getLocalHour],
+  );
   const ticks = hourTicks.length >= 2 ? hourTicks : [from, (from + to) / 2, to];
 
   return ticks.map((at) => {
     const isMidnight = formatTime(at) === '00:00';
     return (
-      <Text key={at} variant={isMidnight ? 'tag' : 'caption'} tone={isMidnight ? undefined : 'neutral'} align="center" allowFontScaling={false} style={[styles.label, styles.timeLabel, { left: x(at) - TIME_LABEL_WIDTH / 2 }]}>
+      <Text
+        key={at}
+        variant={isMidnight ? 'tag' : 'caption'}
+        tone={isMidnight ? undefined : 'neutral'}
+        align="center"
+        allowFontScaling={false}
+        style={[styles.label, styles.timeLabel, { left: x(at) - TIME_LABEL_WIDTH / 2 }]}
+      >
         {isMidnight ? formatDate(at, 'EEE') : formatTime(at)}
       </Text>
     );

@@ -16,8 +16,21 @@ export function CarPicker({ sheet, locationId, carId, onSelect }: CarPickerProps
   const { formatKw } = useNumberFormatters();
   const { data: cars = [] } = useGetLocationCarsQuery(locationId);
   const options: Option<string | null>[] = [
-    ...cars.map((car) => ({ value: car.id, label: carName(car), description: formatKw(car.maxChargeKw), icon: 'car-sport-outline' as const })),
+    ...cars.map((car) => ({
+      value: car.id,
+      label: carName(car),
+      description: formatKw(car.maxChargeKw),
+      icon: 'car-sport-outline' as const,
+    })),
     { value: null, label: t('car.other'), icon: 'help', tone: 'neutral' },
   ];
-  return <PickerSheet sheet={sheet} title={t('car.choose')} options={options} value={carId} onSelect={onSelect} />;
+  return (
+    <PickerSheet
+      sheet={sheet}
+      title={t('car.choose')}
+      options={options}
+      value={carId}
+      onSelect={onSelect}
+    />
+  );
 }

@@ -10,7 +10,12 @@ export function ChargerCredentials({ charger }: { charger: Charger }) {
     <DividedList>
       <CopyRow label={t('charger.serverAddress')} value={ocppUrl} />
       {ocppId !== null && <CopyRow label={t('charger.id')} value={ocppId} />}
-      {password !== null && <CopyRow label={t(passwordRequired ? 'charger.password' : 'charger.optionalPassword')} value={password} />}
+      {password !== null && (
+        <CopyRow
+          label={t(passwordRequired ? 'charger.password' : 'charger.optionalPassword')}
+          value={password}
+        />
+      )}
     </DividedList>
   );
 }

@@ -11,19 +11,35 @@ export function ChargerFields({ control }: { control: Control<{ name: string; ma
   return (
     <>
       <TextField control={control} name="name" label={t('charger.name')} />
-      <TextField control={control} name="maxKw" label={t('charger.maxPower')} hint={t('charger.maxPowerHint')} kind="decimal" unit="kW" />
+      <TextField
+        control={control}
+        name="maxKw"
+        label={t('charger.maxPower')}
+        hint={t('charger.maxPowerHint')}
+        kind="decimal"
+        unit="kW"
+      />
     </>
   );
 }
 
-export function EditChargerSheet({ sheet, charger }: { sheet: SheetState; charger: ChargerSummary }) {
+export function EditChargerSheet({
+  sheet,
+  charger,
+}: {
+  sheet: SheetState;
+  charger: ChargerSummary;
+}) {
   const { t } = useTranslation();
   const { formatInput } = useNumberFormatters();
   const [updateCharger] = useUpdateChargerMutation();
   const form = useSchemaForm({
     schema: ChargerInput,
     defaultValues: { name: charger.name, maxKw: formatInput(charger.maxKw) },
-    onSubmit: (fields) => updateCharger({ id: charger.id, ...fields }).unwrap().then(sheet.close),
+    onSubmit: (fields) =>
+      updateCharger({ id: charger.id, ...fields })
+        .unwrap()
+        .then(sheet.close),
   });
   return (
     <Sheet sheet={sheet} title={t('charger.edit')}>

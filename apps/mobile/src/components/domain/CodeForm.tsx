@@ -11,7 +11,13 @@ import { CodeField } from '../forms/CodeField';
 const RESEND_DELAY_MS = 30 * SECOND;
 
 /** Takes the code that was just mailed to `email`. */
-export function CodeForm({ email, onSubmit }: { email: string; onSubmit: (input: { code: string }) => Promise<unknown> }) {
+export function CodeForm({
+  email,
+  onSubmit,
+}: {
+  email: string;
+  onSubmit: (input: { code: string }) => Promise<unknown>;
+}) {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema: ProveEmailInput, defaultValues: { code: '' }, onSubmit });
   return (
@@ -38,7 +44,11 @@ function ResendButton({ email }: { email: string }) {
     <>
       <Button
         variant="plain"
-        label={remainingSeconds > 0 ? t('auth.resendIn', { seconds: remainingSeconds }) : t('auth.resend')}
+        label={
+          remainingSeconds > 0
+            ? t('auth.resendIn', { seconds: remainingSeconds })
+            : t('auth.resend')
+        }
         disabled={remainingSeconds > 0}
         isLoading={isLoading}
         onPress={() => void resendCode()}

@@ -4,7 +4,13 @@ import type { ChargerSummary } from '@/store/api/chargers-api';
 import { ListRow, Section } from '..';
 import { ChargerBadge, CONNECTOR_STATE_STYLES, ConnectorBadge } from './badges';
 
-export function ChargerRow({ charger, onPress }: { charger: ChargerSummary; onPress?: () => void }) {
+export function ChargerRow({
+  charger,
+  onPress,
+}: {
+  charger: ChargerSummary;
+  onPress?: () => void;
+}) {
   const { t } = useTranslation();
   const { formatKw } = useNumberFormatters();
   return (
@@ -25,7 +31,12 @@ export function ConnectorList({ charger }: { charger: ChargerSummary }) {
     <Section>
       <ChargerRow charger={charger} />
       {charger.connectors.map(({ id, connectorNo, state }) => (
-        <ListRow key={id} {...CONNECTOR_STATE_STYLES[state]} title={t('connector.name', { connectorNo })} trailing={<ConnectorBadge state={state} />} />
+        <ListRow
+          key={id}
+          {...CONNECTOR_STATE_STYLES[state]}
+          title={t('connector.name', { connectorNo })}
+          trailing={<ConnectorBadge state={state} />}
+        />
       ))}
     </Section>
   );

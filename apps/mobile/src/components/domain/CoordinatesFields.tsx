@@ -1,5 +1,9 @@
 import { round } from '@lowtide/core';
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { useState } from 'react';
 import { useController, type Control, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +15,13 @@ const COORDINATE_DECIMALS = 2;
 
 type LookupStatus = 'idle' | 'pending' | 'denied' | 'failed';
 
-export function CoordinatesFields<Values extends { lat: string; lon: string }>({ control, readOnly }: { control: Control<Values>; readOnly?: boolean }) {
+export function CoordinatesFields<Values extends { lat: string; lon: string }>({
+  control,
+  readOnly,
+}: {
+  control: Control<Values>;
+  readOnly?: boolean;
+}) {
   const { t } = useTranslation();
   const { formatInput } = useNumberFormatters();
   const [status, setStatus] = useState<LookupStatus>('idle');
@@ -34,11 +44,35 @@ export function CoordinatesFields<Values extends { lat: string; lon: string }>({
   return (
     <Column gap="md">
       <EqualColumns>
-        <TextField control={control} name={latField.name} label={t('coordinates.latitude')} kind="signedDecimal" unit="°" readOnly={readOnly} />
-        <TextField control={control} name={lonField.name} label={t('coordinates.longitude')} kind="signedDecimal" unit="°" readOnly={readOnly} />
+        <TextField
+          control={control}
+          name={latField.name}
+          label={t('coordinates.latitude')}
+          kind="signedDecimal"
+          unit="°"
+          readOnly={readOnly}
+        />
+        <TextField
+          control={control}
+          name={lonField.name}
+          label={t('coordinates.longitude')}
+          kind="signedDecimal"
+          unit="°"
+          readOnly={readOnly}
+        />
       </EqualColumns>
-      {(status === 'denied' || status === 'failed') && <Notice tone="amber" text={t(`coordinates.${status}`)} />}
-      {!readOnly && <Button variant="tinted" icon="locate" label={t('coordinates.useDevice')} isLoading={status === 'pending'} onPress={startLookup} />}
+      {(status === 'denied' || status === 'failed') && (
+        <Notice tone="amber" text={t(`coordinates.${status}`)} />
+      )}
+      {!readOnly && (
+        <Button
+          variant="tinted"
+          icon="locate"
+          label={t('coordinates.useDevice')}
+          isLoading={status === 'pending'}
+          onPress={startLookup}
+        />
+      )}
     </Column>
   );
 }

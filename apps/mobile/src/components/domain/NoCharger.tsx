@@ -12,7 +12,15 @@ export function NoCharger() {
       icon="flash-outline"
       title={t('charger.emptyTitle')}
       text={t(isMember ? 'charger.emptyTextForMember' : 'charger.emptyText')}
-      action={isMember ? undefined : { label: t('charger.add'), icon: 'add', onPress: () => navigation.navigate('AddCharger') }}
+      action={
+        isMember
+          ? undefined
+          : {
+              label: t('charger.add'),
+              icon: 'add',
+              onPress: () => navigation.navigate('AddCharger'),
+            }
+      }
     />
   );
 }

@@ -28,9 +28,18 @@ export function PreferenceControls() {
 
   return (
     <>
-      <Text variant="overline" tone="neutral">{t('more.language')}</Text>
-      <Segments label={t('more.language')} options={LANGUAGE_OPTIONS} value={currentLanguage} onChange={changeLanguage} />
-      <Text variant="overline" tone="neutral">{t('more.appearance')}</Text>
+      <Text variant="overline" tone="neutral">
+        {t('more.language')}
+      </Text>
+      <Segments
+        label={t('more.language')}
+        options={LANGUAGE_OPTIONS}
+        value={currentLanguage}
+        onChange={changeLanguage}
+      />
+      <Text variant="overline" tone="neutral">
+        {t('more.appearance')}
+      </Text>
       <ChoiceTiles<Appearance>
         label={t('more.appearance')}
         options={[

@@ -14,7 +14,12 @@ export const CONNECTOR_STATE_STYLES: Record<ConnectorState, { tone: Tone; icon: 
   unknown: { tone: 'amber', icon: 'help-circle' },
 };
 
-const CHARGER_STATUS_TONES: Record<Charger['status'], Tone> = { unpaired: 'neutral', online: 'green', offline: 'amber', faulted: 'red' };
+const CHARGER_STATUS_TONES: Record<Charger['status'], Tone> = {
+  unpaired: 'neutral',
+  online: 'green',
+  offline: 'amber',
+  faulted: 'red',
+};
 
 export function ConnectorBadge({ state }: { state: ConnectorState }) {
   const { t } = useTranslation();

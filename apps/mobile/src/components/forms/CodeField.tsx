@@ -9,9 +9,18 @@ import { FieldFrame, useInputBoxStyle } from './FieldFrame';
 const CODE_LENGTH = 6;
 
 /** One transparent input over six cells, so that paste and autofill work as in any text field. */
-export function CodeField({ control, onComplete }: { control: Control<{ code: string }>; onComplete: () => void }) {
+export function CodeField({
+  control,
+  onComplete,
+}: {
+  control: Control<{ code: string }>;
+  onComplete: () => void;
+}) {
   const { t } = useTranslation();
-  const { field: { value, onChange }, fieldState } = useController({ control, name: 'code' });
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'code' });
 
   function handleTextChange(text: string) {
     const digits = text.replace(/\D/g, '');
@@ -26,10 +35,24 @@ export function CodeField({ control, onComplete }: { control: Control<{ code: st
       <View>
         <Row aria-hidden>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <Cell key={index} digit={value[index]} isFocused={index === value.length} isInvalid={fieldState.invalid} />
+            <Cell
+              key={index}
+              digit={value[index]}
+              isFocused={index === value.length}
+              isInvalid={fieldState.invalid}
+            />
           ))}
         </Row>
-        <TextInput aria-label={t('auth.code')} value={value} onChangeText={handleTextChange} autoFocus caretHidden keyboardType="number-pad" autoComplete="one-time-code" style={[StyleSheet.absoluteFill, styles.input]} />
+        <TextInput
+          aria-label={t('auth.code')}
+          value={value}
+          onChangeText={handleTextChange}
+          autoFocus
+          caretHidden
+          keyboardType="number-pad"
+          autoComplete="one-time-code"
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
       </View>
     </FieldFrame>
   );

@@ -11,7 +11,9 @@ export function DiscardGuard({ form }: { form: { isDirty: boolean; isSubmitting:
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const hasUnsavedInput = form.isDirty && !form.isSubmitting;
-  usePreventRemove(hasUnsavedInput && navigation.canGoBack(), ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedInput && navigation.canGoBack(), ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   const closeSheet = () => setBlockedAction(undefined);
   function discardChanges() {
@@ -20,7 +22,10 @@ export function DiscardGuard({ form }: { form: { isDirty: boolean; isSubmitting:
   }
 
   return (
-    <Sheet sheet={{ isOpen: blockedAction !== undefined, close: closeSheet }} title={t('discard.title')}>
+    <Sheet
+      sheet={{ isOpen: blockedAction !== undefined, close: closeSheet }}
+      title={t('discard.title')}
+    >
       <Text tone="neutral">{t('discard.text')}</Text>
       <Button label={t('discard.confirm')} tone="red" onPress={discardChanges} />
       <Button label={t('discard.cancel')} variant="tinted" tone="neutral" onPress={closeSheet} />

@@ -13,13 +13,22 @@ interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values
   onSelect?: (value: string) => void;
 }
 
-export function SelectField<Values extends FieldValues>({ control, name, label, hint, readOnly, options, onSelect }: SelectFieldProps<Values>) {
+export function SelectField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  readOnly,
+  options,
+  onSelect,
+}: SelectFieldProps<Values>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const sheet = useSheet();
   const boxStyle = useInputBoxStyle({ isInvalid: fieldState.invalid, readOnly });
   const value: string = field.value;
-  const valueLabel = options.find((option) => option.value === value)?.label ?? (value || t('common.choose'));
+  const valueLabel =
+    options.find((option) => option.value === value)?.label ?? (value || t('common.choose'));
 
   function selectValue(selectedValue: string) {
     field.onChange(selectedValue);
@@ -28,11 +37,24 @@ export function SelectField<Values extends FieldValues>({ control, name, label, 
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <Touchable aria-label={`${label}: ${valueLabel}`} disabled={readOnly} onPress={sheet.open} style={boxStyle}>
-        <Text variant="lead" tone={value ? undefined : 'neutral'} numberOfLines={1} grow>{valueLabel}</Text>
+      <Touchable
+        aria-label={`${label}: ${valueLabel}`}
+        disabled={readOnly}
+        onPress={sheet.open}
+        style={boxStyle}
+      >
+        <Text variant="lead" tone={value ? undefined : 'neutral'} numberOfLines={1} grow>
+          {valueLabel}
+        </Text>
         {!readOnly && <Icon name="chevron-down" size={18} />}
       </Touchable>
-      <PickerSheet sheet={sheet} title={label} options={options} value={value} onSelect={selectValue} />
+      <PickerSheet
+        sheet={sheet}
+        title={label}
+        options={options}
+        value={value}
+        onSelect={selectValue}
+      />
     </FieldFrame>
   );
 }

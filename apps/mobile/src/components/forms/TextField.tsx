@@ -33,7 +33,15 @@ interface InputProps extends TextInputProps {
   inputRef?: (input: TextInput | null) => void;
 }
 
-export function Input({ label, kind = 'text', icon, unit, isInvalid = false, inputRef, ...props }: InputProps) {
+export function Input({
+  label,
+  kind = 'text',
+  icon,
+  unit,
+  isInvalid = false,
+  inputRef,
+  ...props
+}: InputProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
@@ -58,7 +66,11 @@ export function Input({ label, kind = 'text', icon, unit, isInvalid = false, inp
         onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
-      {unit !== undefined && <Text tone="neutral" style={styles.unit}>{unit}</Text>}
+      {unit !== undefined && (
+        <Text tone="neutral" style={styles.unit}>
+          {unit}
+        </Text>
+      )}
       {isPassword && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
@@ -71,18 +83,41 @@ export function Input({ label, kind = 'text', icon, unit, isInvalid = false, inp
   );
 }
 
-export function TextField<Values extends FieldValues>({ control, name, hint, ...props }: FieldProps<Values> & InputProps) {
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  hint,
+  ...props
+}: FieldProps<Values> & InputProps) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <FieldFrame label={props.label} hint={hint} error={fieldState.error?.message}>
-      <Input {...props} inputRef={ref} value={value} onChangeText={onChange} isInvalid={fieldState.invalid} />
+      <Input
+        {...props}
+        inputRef={ref}
+        value={value}
+        onChangeText={onChange}
+        isInvalid={fieldState.invalid}
+      />
     </FieldFrame>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   // The surrounding box shows the focus.
-  input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, padding: 0, fontSize: typography.lead.fontSize, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    fontSize: typography.lead.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   unit: { flexShrink: 0 },
   withButton: { paddingRight: spacing.none },
 }));

@@ -7,7 +7,9 @@ import { Text } from '../base/Text';
 export function Intro({ title, text }: { title: string; text: string }) {
   return (
     <Column gap="sm" style={styles.intro}>
-      <Text role="heading" variant="title">{title}</Text>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
       <Text tone="neutral">{text}</Text>
     </Column>
   );

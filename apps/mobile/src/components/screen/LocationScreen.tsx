@@ -20,10 +20,23 @@ interface LocationScreenProps {
 }
 
 /** A screen about the current location. */
-export function LocationScreen({ title, isTab, Content, Fallback = NoLocation }: LocationScreenProps) {
+export function LocationScreen({
+  title,
+  isTab,
+  Content,
+  Fallback = NoLocation,
+}: LocationScreenProps) {
   const location = useCurrentLocation();
   return (
-    <Screen header={isTab ? <TabHeader title={title} /> : <StackHeader title={title} subtitle={location?.name} />}>
+    <Screen
+      header={
+        isTab ? (
+          <TabHeader title={title} />
+        ) : (
+          <StackHeader title={title} subtitle={location?.name} />
+        )
+      }
+    >
       {location ? <Content key={location.id} location={location} /> : <Fallback />}
     </Screen>
   );
@@ -38,7 +51,11 @@ function NoLocation() {
         icon="home-outline"
         title={t('location.emptyTitle')}
         text={t('location.emptyText')}
-        action={{ label: t('location.add'), icon: 'add', onPress: () => navigation.navigate('LocationForm') }}
+        action={{
+          label: t('location.add'),
+          icon: 'add',
+          onPress: () => navigation.navigate('LocationForm'),
+        }}
       />
     </ScreenBody>
   );

@@ -20,7 +20,8 @@ function DataAgeNotice() {
     if (syncedAt === null) return t('offline.noData');
     const ageMs = now - syncedAt;
     if (ageMs < MINUTE) return t('offline.recent');
-    const age = ageMs < DAY ? formatDuration(t, ageMs) : t('time.days', { count: Math.floor(ageMs / DAY) });
+    const age =
+      ageMs < DAY ? formatDuration(t, ageMs) : t('time.days', { count: Math.floor(ageMs / DAY) });
     return t('offline.aged', { age });
   }
 
@@ -31,4 +32,6 @@ function DataAgeNotice() {
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -26,12 +26,20 @@ export function useBottomInset() {
 }
 
 /** Scrolling content, with an optional `footer` pinned below it. */
-export function ScreenBody({ footer, gap = 'md', children }: PropsWithChildren<{ footer?: ReactNode; gap?: Spacing }>) {
+export function ScreenBody({
+  footer,
+  gap = 'md',
+  children,
+}: PropsWithChildren<{ footer?: ReactNode; gap?: Spacing }>) {
   const styles = useStyles();
   const bottomPadding = { paddingBottom: useBottomInset() + spacing.sm };
   return (
     <>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { gap: spacing[gap] }, !footer && bottomPadding]}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { gap: spacing[gap] }, !footer && bottomPadding]}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
@@ -41,6 +49,17 @@ export function ScreenBody({ footer, gap = 'md', children }: PropsWithChildren<{
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -7,19 +7,41 @@ import { IconButton } from '../base/IconButton';
 import { Column, Row } from '../base/layout';
 import { Text } from '../base/Text';
 
-export function StackHeader({ title, subtitle, action }: { title: string; subtitle?: string; action?: ReactNode }) {
+export function StackHeader({
+  title,
+  subtitle,
+  action,
+}: {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row gap="none" style={styles.header}>
       <Row style={styles.side}>
-        {navigation.canGoBack() && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+        {navigation.canGoBack() && (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
       </Row>
       <Column grow>
-        <Text role="heading" variant="heading" align="center" numberOfLines={1}>{title}</Text>
-        {subtitle !== undefined && <Text variant="overline" tone="green" align="center" numberOfLines={1}>{subtitle}</Text>}
+        <Text role="heading" variant="heading" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="overline" tone="green" align="center" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
       </Column>
-      <Row justify="flex-end" style={styles.side}>{action}</Row>
+      <Row justify="flex-end" style={styles.side}>
+        {action}
+      </Row>
     </Row>
   );
 }

@@ -30,10 +30,14 @@ function LocationSwitcher({ title }: { title: string }) {
 
   const titles = (
     <>
-      <Text role="heading" variant="heading" numberOfLines={1}>{title}</Text>
+      <Text role="heading" variant="heading" numberOfLines={1}>
+        {title}
+      </Text>
       {location && (
         <Row gap="xs">
-          <Text variant="overline" tone="neutral" numberOfLines={1}>{location.name}</Text>
+          <Text variant="overline" tone="neutral" numberOfLines={1}>
+            {location.name}
+          </Text>
           {canSwitch && <Icon name="chevron-down" size={14} />}
         </Row>
       )}
@@ -43,13 +47,22 @@ function LocationSwitcher({ title }: { title: string }) {
 
   return (
     <>
-      <Touchable aria-label={t('header.switchLocation', { name: location.name })} onPress={sheet.open} style={styles.titles}>
+      <Touchable
+        aria-label={t('header.switchLocation', { name: location.name })}
+        onPress={sheet.open}
+        style={styles.titles}
+      >
         {titles}
       </Touchable>
       <PickerSheet
         sheet={sheet}
         title={t('devices.locations')}
-        options={locations.map(({ id, name, priceArea }) => ({ value: id, label: name, description: priceArea, icon: 'home-outline' }))}
+        options={locations.map(({ id, name, priceArea }) => ({
+          value: id,
+          label: name,
+          description: priceArea,
+          icon: 'home-outline',
+        }))}
         value={location.id}
         onSelect={(id) => dispatch(locationSelected(id))}
       />
@@ -67,7 +80,9 @@ function AlertsButton() {
     <View>
       <IconButton
         icon="notifications-outline"
-        label={unreadCount > 0 ? t('header.unreadAlerts', { count: unreadCount }) : t('header.alerts')}
+        label={
+          unreadCount > 0 ? t('header.unreadAlerts', { count: unreadCount }) : t('header.alerts')
+        }
         onPress={() => navigation.navigate('Notifications')}
       />
       {unreadCount > 0 && <View style={styles.unreadDot} />}
@@ -78,5 +93,16 @@ function AlertsButton() {
 const useStyles = createStyles((colors) => ({
   header: { minHeight: sizes.header, paddingLeft: spacing.lg, paddingRight: spacing.sm },
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  unreadDot: { position: 'absolute', top: spacing.sm, right: spacing.sm, width: spacing.md, height: spacing.md, borderWidth: 2, borderColor: colors.page, borderRadius: radii.pill, backgroundColor: colors.red.vivid, pointerEvents: 'none' },
+  unreadDot: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    width: spacing.md,
+    height: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: radii.pill,
+    backgroundColor: colors.red.vivid,
+    pointerEvents: 'none',
+  },
 }));

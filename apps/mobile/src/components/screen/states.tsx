@@ -23,8 +23,12 @@ export function EmptyState({ icon, tone, title, text, action }: EmptyStateProps)
     <Column gap="lg" align="center" justify="center" style={useStyles().emptyState}>
       <IconTile name={icon} tone={tone} size={88} />
       <Column gap="sm">
-        <Text role="heading" variant="title" align="center">{title}</Text>
-        <Text variant="lead" tone="neutral" align="center">{text}</Text>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text variant="lead" tone="neutral" align="center">
+          {text}
+        </Text>
       </Column>
       {action && <Button {...action} />}
     </Column>
@@ -37,7 +41,9 @@ export function Skeleton({ heights = [200, 88, 160] }: { heights?: number[] }) {
   const styles = useStyles();
   return (
     <Column gap="md" role="progressbar" aria-label={t('common.loading')}>
-      {heights.map((height, index) => <View key={index} style={[styles.block, { height }]} />)}
+      {heights.map((height, index) => (
+        <View key={index} style={[styles.block, { height }]} />
+      ))}
     </Column>
   );
 }
@@ -49,7 +55,11 @@ interface QueryBoundaryProps<Data> {
 }
 
 /** Renders `children` whenever there is data, even if the last refetch failed. */
-export function QueryBoundary<Data>({ query, skeletonHeights, children }: QueryBoundaryProps<Data>) {
+export function QueryBoundary<Data>({
+  query,
+  skeletonHeights,
+  children,
+}: QueryBoundaryProps<Data>) {
   const { t } = useTranslation();
   if (query.currentData !== undefined) return children(query.currentData);
   return (
@@ -60,7 +70,11 @@ export function QueryBoundary<Data>({ query, skeletonHeights, children }: QueryB
           tone="amber"
           title={t('common.loadFailed')}
           text={describeError(t, query.error)}
-          action={{ label: t('common.retry'), icon: 'refresh', onPress: () => void query.refetch() }}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            onPress: () => void query.refetch(),
+          }}
         />
       ) : (
         <Skeleton heights={skeletonHeights} />

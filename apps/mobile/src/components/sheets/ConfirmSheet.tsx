@@ -27,7 +27,11 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
 /** Unmounts with the sheet, which clears the error of an earlier attempt. */
 function Confirmation({ sheet, text, confirmLabel, onConfirm, children }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const form = useSchemaForm({ schema: z.unknown(), defaultValues: {}, onSubmit: () => onConfirm().then(sheet.close) });
+  const form = useSchemaForm({
+    schema: z.unknown(),
+    defaultValues: {},
+    onSubmit: () => onConfirm().then(sheet.close),
+  });
   return (
     <>
       <Text tone="neutral">{text}</Text>
@@ -38,7 +42,10 @@ function Confirmation({ sheet, text, confirmLabel, onConfirm, children }: Confir
   );
 }
 
-type ConfirmButtonProps = Omit<ConfirmSheetProps, 'sheet' | 'confirmLabel'> & { label: string; icon?: IconName };
+type ConfirmButtonProps = Omit<ConfirmSheetProps, 'sheet' | 'confirmLabel'> & {
+  label: string;
+  icon?: IconName;
+};
 
 /** A destructive action that asks for confirmation first. */
 export function ConfirmButton({ label, icon = 'trash-outline', ...props }: ConfirmButtonProps) {

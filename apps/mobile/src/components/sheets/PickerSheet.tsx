@@ -19,13 +19,25 @@ interface PickerSheetProps<Value> extends SheetProps {
 }
 
 /** Ignores letter case, accents and spaces, so that "se 3" and "malmo" match. */
-const normalizeText = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f\s]/g, '').toLowerCase();
+const normalizeText = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s]/g, '')
+    .toLowerCase();
 
-export function PickerSheet<Value>({ sheet, title, options, value, onSelect }: PickerSheetProps<Value>) {
+export function PickerSheet<Value>({
+  sheet,
+  title,
+  options,
+  value,
+  onSelect,
+}: PickerSheetProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const matches = options.filter(({ label, description = '' }) => normalizeText(label + description).includes(normalizeText(searchText)));
+  const matches = options.filter(({ label, description = '' }) =>
+    normalizeText(label + description).includes(normalizeText(searchText)),
+  );
 
   function selectOption(option: Option<Value>) {
     sheet.close();
@@ -36,19 +48,33 @@ export function PickerSheet<Value>({ sheet, title, options, value, onSelect }: P
   return (
     <Sheet sheet={sheet} title={title} isFullHeight={isSearchable}>
       {isSearchable && (
-        <Input kind="search" icon="search" label={t('common.search')} placeholder={t('common.search')} value={searchText} onChangeText={setSearchText} />
+        <Input
+          kind="search"
+          icon="search"
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       {matches.length === 0 && <Text tone="neutral">{t('common.noMatches')}</Text>}
       <View role="radiogroup" aria-label={title}>
         <DividedList>
           {matches.map((option) => (
-            <Touchable key={String(option.value)} role="radio" aria-checked={option.value === value} onPress={() => selectOption(option)}>
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={option.value === value}
+              onPress={() => selectOption(option)}
+            >
               <ListRow
                 title={option.label}
                 subtitle={option.description}
                 icon={option.icon}
                 tone={option.tone}
-                trailing={option.value === value && <Icon name="checkmark-circle" size={22} tone="green" />}
+                trailing={
+                  option.value === value && <Icon name="checkmark-circle" size={22} tone="green" />
+                }
               />
             </Touchable>
           ))}

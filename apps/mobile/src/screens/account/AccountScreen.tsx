@@ -1,7 +1,21 @@
 import type { User } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Button, Column, ConfirmButton, ListRow, QueryBoundary, Screen, ScreenBody, Section, StackHeader, Text, useSheet } from '@/components';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Column,
+  ConfirmButton,
+  ListRow,
+  QueryBoundary,
+  Screen,
+  ScreenBody,
+  Section,
+  StackHeader,
+  Text,
+  useSheet,
+} from '@/components';
 import { useDeleteAccountMutation, useGetUserQuery } from '@/store/api/account-api';
 import { signOut } from '@/store/api/auth-api';
 import { signedOut } from '@/store/auth-slice';
@@ -30,26 +44,55 @@ function Account({ user }: { user: User }) {
     <ScreenBody>
       <Column gap="sm" align="center">
         <Avatar name={name} size={72} />
-        <Text variant="heading" align="center">{name}</Text>
+        <Text variant="heading" align="center">
+          {name}
+        </Text>
       </Column>
       <Section>
-        <ListRow icon="person-outline" title={t('account.name')} subtitle={user.displayName ?? t('account.notSet')} onPress={nameSheet.open} />
+        <ListRow
+          icon="person-outline"
+          title={t('account.name')}
+          subtitle={user.displayName ?? t('account.notSet')}
+          onPress={nameSheet.open}
+        />
         <ListRow
           icon="mail-outline"
           tone="blue"
           title={t('auth.email')}
           subtitle={user.email}
-          trailing={user.emailProved ? <Badge tone="green" label={t('account.confirmed')} /> : <Badge tone="amber" label={t('account.confirm')} />}
+          trailing={
+            user.emailProved ? (
+              <Badge tone="green" label={t('account.confirmed')} />
+            ) : (
+              <Badge tone="amber" label={t('account.confirm')} />
+            )
+          }
           onPress={user.emailProved ? undefined : () => navigation.navigate('EmailProof')}
         />
-        <ListRow icon="key-outline" tone="amber" title={t('auth.password')} subtitle={t(user.hasPassword ? 'account.changePassword' : 'account.notSet')} onPress={passwordSheet.open} />
+        <ListRow
+          icon="key-outline"
+          tone="amber"
+          title={t('auth.password')}
+          subtitle={t(user.hasPassword ? 'account.changePassword' : 'account.notSet')}
+          onPress={passwordSheet.open}
+        />
       </Section>
-      <Button variant="tinted" tone="neutral" icon="log-out-outline" label={t('account.signOut')} onPress={() => dispatch(signOut())} />
+      <Button
+        variant="tinted"
+        tone="neutral"
+        icon="log-out-outline"
+        label={t('account.signOut')}
+        onPress={() => dispatch(signOut())}
+      />
       <ConfirmButton
         label={t('account.delete')}
         title={t('account.deleteTitle')}
         text={t('account.deleteText')}
-        onConfirm={() => deleteAccount().unwrap().then(() => dispatch(signedOut()))}
+        onConfirm={() =>
+          deleteAccount()
+            .unwrap()
+            .then(() => dispatch(signedOut()))
+        }
       />
       <NameSheet sheet={nameSheet} user={user} />
       <PasswordSheet sheet={passwordSheet} user={user} />

@@ -1,6 +1,14 @@
 import { PasswordInput } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Button, Intro, Screen, ScreenBody, StackHeader, SubmitButton, TextField } from '@/components';
+import {
+  Button,
+  Intro,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  SubmitButton,
+  TextField,
+} from '@/components';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useGetUserQuery, useSetPasswordMutation } from '@/store/api/account-api';
 import { promptClosed } from '@/store/auth-slice';
@@ -20,10 +28,28 @@ export function NewPasswordPromptScreen() {
   });
 
   return (
-    <Screen header={<StackHeader title={t('auth.password')} action={<Button variant="plain" label={t('common.skip')} onPress={closePrompt} />} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('auth.password')}
+          action={<Button variant="plain" label={t('common.skip')} onPress={closePrompt} />}
+        />
+      }
+    >
       <ScreenBody gap="lg" footer={<SubmitButton form={form} label={t('common.save')} />}>
-        <Intro title={t('account.resetHeadline')} text={t(user?.hasPassword === false ? 'account.revokedText' : 'account.resetText')} />
-        <TextField control={form.control} name="password" label={t('account.newPassword')} hint={t('auth.passwordHint')} kind="newPassword" icon="lock-closed-outline" onSubmitEditing={form.submitForm} />
+        <Intro
+          title={t('account.resetHeadline')}
+          text={t(user?.hasPassword === false ? 'account.revokedText' : 'account.resetText')}
+        />
+        <TextField
+          control={form.control}
+          name="password"
+          label={t('account.newPassword')}
+          hint={t('auth.passwordHint')}
+          kind="newPassword"
+          icon="lock-closed-outline"
+          onSubmitEditing={form.submitForm}
+        />
       </ScreenBody>
     </Screen>
   );

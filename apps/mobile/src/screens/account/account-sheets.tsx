@@ -19,7 +19,14 @@ export function NameSheet({ sheet, user }: AccountSheetProps) {
   });
   return (
     <Sheet sheet={sheet} title={t('account.changeName')}>
-      <TextField control={form.control} name="displayName" label={t('account.name')} hint={t('account.nameHint')} autoComplete="name" onSubmitEditing={form.submitForm} />
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('account.name')}
+        hint={t('account.nameHint')}
+        autoComplete="name"
+        onSubmitEditing={form.submitForm}
+      />
       <SubmitButton form={form} label={t('common.save')} />
     </Sheet>
   );
@@ -38,10 +45,27 @@ export function PasswordSheet({ sheet, user }: AccountSheetProps) {
     },
   });
   return (
-    <Sheet sheet={sheet} title={t(user.hasPassword ? 'account.changePassword' : 'account.setPassword')}>
+    <Sheet
+      sheet={sheet}
+      title={t(user.hasPassword ? 'account.changePassword' : 'account.setPassword')}
+    >
       <Text tone="neutral">{t('account.passwordText')}</Text>
-      {user.hasPassword && <TextField control={form.control} name="currentPassword" label={t('account.currentPassword')} kind="password" />}
-      <TextField control={form.control} name="password" label={t('account.newPassword')} hint={t('auth.passwordHint')} kind="newPassword" onSubmitEditing={form.submitForm} />
+      {user.hasPassword && (
+        <TextField
+          control={form.control}
+          name="currentPassword"
+          label={t('account.currentPassword')}
+          kind="password"
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('account.newPassword')}
+        hint={t('auth.passwordHint')}
+        kind="newPassword"
+        onSubmitEditing={form.submitForm}
+      />
       <SubmitButton form={form} label={t('common.save')} />
     </Sheet>
   );

@@ -1,6 +1,16 @@
 import { Email, SignInInput } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Intro, Row, Screen, ScreenBody, StackHeader, SubmitButton, TextField } from '@/components';
+import {
+  Button,
+  ErrorNotice,
+  Intro,
+  Row,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  SubmitButton,
+  TextField,
+} from '@/components';
 import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { ScreenProps } from '@/navigation/routes';
@@ -32,12 +42,39 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <Screen header={<StackHeader title={t('auth.signIn')} />}>
       <ScreenBody gap="lg" footer={<SubmitButton form={form} label={t('auth.signIn')} />}>
         <Intro title={t('auth.signInHeadline')} text={t('auth.signInText')} />
-        <TextField control={form.control} name="email" label={t('auth.email')} kind="email" icon="mail-outline" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
-        <TextField control={form.control} name="password" label={t('auth.password')} kind="password" icon="lock-closed-outline" returnKeyType="go" onSubmitEditing={form.submitForm} />
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          kind="email"
+          icon="mail-outline"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <TextField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          kind="password"
+          icon="lock-closed-outline"
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
         <ErrorNotice error={codeRequest.error} />
-        <Button variant="tinted" icon="keypad-outline" label={t('auth.mailCode')} isLoading={codeRequest.isLoading} onPress={() => void startCodeSignIn({ isPasswordForgotten: false })} />
+        <Button
+          variant="tinted"
+          icon="keypad-outline"
+          label={t('auth.mailCode')}
+          isLoading={codeRequest.isLoading}
+          onPress={() => void startCodeSignIn({ isPasswordForgotten: false })}
+        />
         <Row justify="center">
-          <Button variant="plain" label={t('auth.forgotPassword')} disabled={codeRequest.isLoading} onPress={() => void startCodeSignIn({ isPasswordForgotten: true })} />
+          <Button
+            variant="plain"
+            label={t('auth.forgotPassword')}
+            disabled={codeRequest.isLoading}
+            onPress={() => void startCodeSignIn({ isPasswordForgotten: true })}
+          />
         </Row>
       </ScreenBody>
     </Screen>

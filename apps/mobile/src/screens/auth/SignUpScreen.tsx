@@ -1,6 +1,14 @@
 import { SignUpInput } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Button, Intro, Screen, ScreenBody, StackHeader, SubmitButton, TextField } from '@/components';
+import {
+  Button,
+  Intro,
+  Screen,
+  ScreenBody,
+  StackHeader,
+  SubmitButton,
+  TextField,
+} from '@/components';
 import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,17 +24,47 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const form = useSchemaForm({
     schema: SignUpInput,
     defaultValues: { displayName: '', email: '', password: '' },
-    onSubmit: async (account) => dispatch(signedIn(await signUp({ ...account, language }).unwrap())),
+    onSubmit: async (account) =>
+      dispatch(signedIn(await signUp({ ...account, language }).unwrap())),
   });
 
   return (
     <Screen header={<StackHeader title={t('auth.createAccount')} />}>
       <ScreenBody gap="lg" footer={<SubmitButton form={form} label={t('auth.createAccount')} />}>
         <Intro title={t('auth.signUpHeadline')} text={t('auth.signUpText')} />
-        <TextField control={form.control} name="displayName" label={t('auth.optionalName')} icon="person-outline" autoComplete="name" returnKeyType="next" onSubmitEditing={() => form.setFocus('email')} />
-        <TextField control={form.control} name="email" label={t('auth.email')} kind="email" icon="mail-outline" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
-        <TextField control={form.control} name="password" label={t('auth.password')} hint={t('auth.passwordHint')} kind="newPassword" icon="lock-closed-outline" returnKeyType="go" onSubmitEditing={form.submitForm} />
-        <Button variant="plain" label={t('auth.haveAccount')} onPress={() => navigation.replace('SignIn')} />
+        <TextField
+          control={form.control}
+          name="displayName"
+          label={t('auth.optionalName')}
+          icon="person-outline"
+          autoComplete="name"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          kind="email"
+          icon="mail-outline"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <TextField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.passwordHint')}
+          kind="newPassword"
+          icon="lock-closed-outline"
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+        <Button
+          variant="plain"
+          label={t('auth.haveAccount')}
+          onPress={() => navigation.replace('SignIn')}
+        />
       </ScreenBody>
     </Screen>
   );

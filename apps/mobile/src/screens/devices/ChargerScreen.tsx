@@ -1,13 +1,30 @@
 import { Charger } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Badge, ConfirmButton, IconButton, KeyValueRow, ListRow, Screen, ScreenBody, Section, StackHeader, useSheet } from '@/components';
+import {
+  Badge,
+  ConfirmButton,
+  IconButton,
+  KeyValueRow,
+  ListRow,
+  Screen,
+  ScreenBody,
+  Section,
+  StackHeader,
+  useSheet,
+} from '@/components';
 import { ChargerCredentials } from '@/components/domain/ChargerCredentials';
 import { EditChargerSheet } from '@/components/domain/ChargerFields';
 import { ConnectorList } from '@/components/domain/ConnectorList';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { useDateFormatters } from '@/hooks/use-formatters';
 import type { ScreenProps } from '@/navigation/routes';
-import { useDeleteChargerMutation, useGetChargerQuery, useGetChargersQuery, useRenewCredentialsMutation, type ChargerSummary } from '@/store/api/chargers-api';
+import {
+  useDeleteChargerMutation,
+  useGetChargerQuery,
+  useGetChargersQuery,
+  useRenewCredentialsMutation,
+  type ChargerSummary,
+} from '@/store/api/chargers-api';
 import { useGetLocationsQuery } from '@/store/api/locations-api';
 
 const FEATURES = Charger.shape.supports.keyof().options;
@@ -18,11 +35,29 @@ export function ChargerScreen({ route: { params }, navigation }: ScreenProps<'Ch
   const [deleteCharger] = useDeleteChargerMutation();
   const location = useGetLocationsQuery().data?.find(({ id }) => id === params.locationId);
   // Heartbeats raise no live event, so `lastSeenAt` needs a refetch.
-  const charger = useGetChargersQuery(params.locationId, { refetchOnMountOrArgChange: true }).data?.find(({ id }) => id === params.id);
+  const charger = useGetChargersQuery(params.locationId, {
+    refetchOnMountOrArgChange: true,
+  }).data?.find(({ id }) => id === params.id);
   const isOwner = location?.role === 'owner';
 
   return (
-    <Screen header={<StackHeader title={t('setup.charger')} subtitle={charger?.name} action={isOwner && <IconButton icon="create-outline" label={t('charger.edit')} onPress={editSheet.open} />} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('setup.charger')}
+          subtitle={charger?.name}
+          action={
+            isOwner && (
+              <IconButton
+                icon="create-outline"
+                label={t('charger.edit')}
+                onPress={editSheet.open}
+              />
+            )
+          }
+        />
+      }
+    >
       {location && charger && (
         <ScreenBody>
           <OwnerOnlyNotice location={location} />
@@ -35,7 +70,11 @@ export function ChargerScreen({ route: { params }, navigation }: ScreenProps<'Ch
                 label={t('charger.delete')}
                 title={t('common.deleteTitle', { name: charger.name })}
                 text={t('charger.deleteText')}
-                onConfirm={() => deleteCharger(charger).unwrap().then(() => navigation.goBack())}
+                onConfirm={() =>
+                  deleteCharger(charger)
+                    .unwrap()
+                    .then(() => navigation.goBack())
+                }
               />
               <EditChargerSheet sheet={editSheet} charger={charger} />
             </>
@@ -53,7 +92,11 @@ function Details({ charger, timeZone }: { charger: ChargerSummary; timeZone: str
 
   function renderSupportBadge(isSupported: boolean | null) {
     if (isSupported === null) return <Badge label={t('common.unknown')} />;
-    return isSupported ? <Badge tone="green" label={t('common.yes')} /> : <Badge tone="amber" label={t('common.no')} />;
+    return isSupported ? (
+      <Badge tone="green" label={t('common.yes')} />
+    ) : (
+      <Badge tone="amber" label={t('common.no')} />
+    );
   }
 
   return (
@@ -62,11 +105,18 @@ function Details({ charger, timeZone }: { charger: ChargerSummary; timeZone: str
         <KeyValueRow label={t('charger.vendor')} value={vendor ?? t('common.unknown')} />
         <KeyValueRow label={t('car.model')} value={model ?? t('common.unknown')} />
         <KeyValueRow label={t('charger.firmware')} value={firmware ?? t('common.unknown')} />
-        {lastSeenAt !== null && <KeyValueRow label={t('charger.lastSeen')} value={formatDayAndTime(lastSeenAt)} />}
+        {lastSeenAt !== null && (
+          <KeyValueRow label={t('charger.lastSeen')} value={formatDayAndTime(lastSeenAt)} />
+        )}
       </Section>
       <Section title={t('charger.supports')}>
         {FEATURES.map((feature) => (
-          <ListRow key={feature} title={t(`charger.features.${feature}.title`)} subtitle={t(`charger.features.${feature}.text`)} trailing={renderSupportBadge(supports[feature])} />
+          <ListRow
+            key={feature}
+            title={t(`charger.features.${feature}.title`)}
+            subtitle={t(`charger.features.${feature}.text`)}
+            trailing={renderSupportBadge(supports[feature])}
+          />
         ))}
       </Section>
     </>
@@ -82,7 +132,13 @@ function Credentials({ chargerId }: { chargerId: string }) {
   return (
     <Section title={t('charger.connection')}>
       <ChargerCredentials charger={charger} />
-      <ConfirmButton icon="refresh" label={t('charger.renew')} title={t('charger.renewTitle')} text={t('charger.renewText')} onConfirm={() => renewCredentials(chargerId).unwrap()} />
+      <ConfirmButton
+        icon="refresh"
+        label={t('charger.renew')}
+        title={t('charger.renewTitle')}
+        text={t('charger.renewText')}
+        onConfirm={() => renewCredentials(chargerId).unwrap()}
+      />
     </Section>
   );
 }

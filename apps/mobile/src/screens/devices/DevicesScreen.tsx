@@ -2,7 +2,17 @@ import { carName } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, ErrorNotice, ListRow, QueryBoundary, Screen, ScreenBody, Section, StackHeader } from '@/components';
+import {
+  Badge,
+  Button,
+  ErrorNotice,
+  ListRow,
+  QueryBoundary,
+  Screen,
+  ScreenBody,
+  Section,
+  StackHeader,
+} from '@/components';
 import { ChargerRow } from '@/components/domain/ConnectorList';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { useCurrentLocation, useFavouriteLocation } from '@/hooks/use-current-location';
@@ -27,12 +37,33 @@ export function DevicesScreen() {
         {(cars) => (
           <ScreenBody>
             {location && <OwnerOnlyNotice location={location} />}
-            {!chargersQuery.currentData && <ErrorNotice error={chargersQuery.error} onRetry={() => void chargersQuery.refetch()} />}
+            {!chargersQuery.currentData && (
+              <ErrorNotice
+                error={chargersQuery.error}
+                onRetry={() => void chargersQuery.refetch()}
+              />
+            )}
             <Section title={t('devices.chargers')}>
               {chargersQuery.currentData?.filter(isPaired).map((charger) => (
-                <ChargerRow key={charger.id} charger={charger} onPress={() => navigation.navigate('Charger', { id: charger.id, locationId: charger.locationId })} />
+                <ChargerRow
+                  key={charger.id}
+                  charger={charger}
+                  onPress={() =>
+                    navigation.navigate('Charger', {
+                      id: charger.id,
+                      locationId: charger.locationId,
+                    })
+                  }
+                />
               ))}
-              {canEdit && <Button variant="plain" icon="add" label={t('charger.add')} onPress={() => navigation.navigate('AddCharger')} />}
+              {canEdit && (
+                <Button
+                  variant="plain"
+                  icon="add"
+                  label={t('charger.add')}
+                  onPress={() => navigation.navigate('AddCharger')}
+                />
+              )}
             </Section>
             <Section title={t('devices.cars')}>
               {cars.map((car) => (
@@ -42,10 +73,19 @@ export function DevicesScreen() {
                   tone="blue"
                   title={carName(car)}
                   subtitle={`${formatKwh(car.batteryKwh)} · ${formatKw(car.maxChargeKw)}`}
-                  onPress={canEdit ? () => navigation.navigate('CarForm', { id: car.id }) : undefined}
+                  onPress={
+                    canEdit ? () => navigation.navigate('CarForm', { id: car.id }) : undefined
+                  }
                 />
               ))}
-              {canEdit && <Button variant="plain" icon="add" label={t('car.add')} onPress={() => navigation.navigate('CarForm')} />}
+              {canEdit && (
+                <Button
+                  variant="plain"
+                  icon="add"
+                  label={t('car.add')}
+                  onPress={() => navigation.navigate('CarForm')}
+                />
+              )}
             </Section>
             <Locations />
           </ScreenBody>
@@ -69,11 +109,20 @@ function Locations() {
           tone="amber"
           title={name}
           subtitle={`${priceArea} · ${role === 'owner' ? `${phases}×${mainFuseAmps} A` : t('devices.shared')}`}
-          trailing={id === favourite?.id && <Badge tone="amber" icon="star" label={t('devices.favourite')} />}
+          trailing={
+            id === favourite?.id && (
+              <Badge tone="amber" icon="star" label={t('devices.favourite')} />
+            )
+          }
           onPress={() => navigation.navigate('LocationForm', { id })}
         />
       ))}
-      <Button variant="plain" icon="add" label={t('location.add')} onPress={() => navigation.navigate('LocationForm')} />
+      <Button
+        variant="plain"
+        icon="add"
+        label={t('location.add')}
+        onPress={() => navigation.navigate('LocationForm')}
+      />
     </Section>
   );
 }

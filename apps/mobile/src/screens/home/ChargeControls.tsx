@@ -8,7 +8,8 @@ import { useChargeCommand } from './use-charge-command';
 export function ChargeControls({ connector: { id, action } }: { connector: Connector }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { command, isPending, canSend, requestError, sendCommand, clearCommand } = useChargeCommand(id);
+  const { command, isPending, canSend, requestError, sendCommand, clearCommand } =
+    useChargeCommand(id);
 
   // A failure is obsolete once the connector has left the state that the command was meant to change.
   const isObsolete = command !== undefined && !isPending && command.kind !== action;
@@ -22,7 +23,15 @@ export function ChargeControls({ connector: { id, action } }: { connector: Conne
     <>
       <ErrorNotice error={requestError} />
       {(status === 'timeout' || status === 'rejected') && (
-        <Notice tone="red" text={t(`home.failures.${status}`)} action={{ label: t('common.retry'), disabled: !canSend, onPress: () => sendCommand(kind) }} />
+        <Notice
+          tone="red"
+          text={t(`home.failures.${status}`)}
+          action={{
+            label: t('common.retry'),
+            disabled: !canSend,
+            onPress: () => sendCommand(kind),
+          }}
+        />
       )}
       <Button
         label={t(isPending ? `home.pending.${kind}` : `home.${kind}`)}

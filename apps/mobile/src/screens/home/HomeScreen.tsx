@@ -37,7 +37,8 @@ function EmptyHome() {
 }
 
 const findBusiestConnector = (connectors: Connector[]) =>
-  connectors.find(({ state }) => state === 'charging') ?? connectors.find(({ pluggedInAt }) => pluggedInAt !== null);
+  connectors.find(({ state }) => state === 'charging') ??
+  connectors.find(({ pluggedInAt }) => pluggedInAt !== null);
 
 function ConnectorOverview({ location, chargers }: LocationProps & { chargers: ChargerSummary[] }) {
   const { t } = useTranslation();
@@ -53,7 +54,8 @@ function ConnectorOverview({ location, chargers }: LocationProps & { chargers: C
   const options = chargers.flatMap(({ name, connectors }) =>
     connectors.map(({ id, connectorNo, state }) => ({
       value: id,
-      label: chargers.length === 1 ? t('connector.name', { connectorNo }) : `${name} · ${connectorNo}`,
+      label:
+        chargers.length === 1 ? t('connector.name', { connectorNo }) : `${name} · ${connectorNo}`,
       ...CONNECTOR_STATE_STYLES[state],
     })),
   );
@@ -61,10 +63,22 @@ function ConnectorOverview({ location, chargers }: LocationProps & { chargers: C
   return (
     <ScreenBody footer={<ChargeControls key={connector.id} connector={connector} />}>
       <InvitationNotice />
-      {options.length > 1 && <Segments label={t('connector.choose')} options={options} value={connector.id} onChange={setSelectedId} />}
+      {options.length > 1 && (
+        <Segments
+          label={t('connector.choose')}
+          options={options}
+          value={connector.id}
+          onChange={setSelectedId}
+        />
+      )}
       <StatusCard location={location} connector={connector} />
       <Tiles location={location} sessionId={connector.activeSessionId} />
-      <PlanCard location={location} connectorId={connector.id} plan={connector.plan} isWaiting={connector.action === 'start'} />
+      <PlanCard
+        location={location}
+        connectorId={connector.id}
+        plan={connector.plan}
+        isWaiting={connector.action === 'start'}
+      />
       <SavingsCard location={location} />
     </ScreenBody>
   );
@@ -75,5 +89,12 @@ function InvitationNotice() {
   const navigation = useNavigation();
   const { data: user } = useGetUserQuery();
   if (!user?.invitationWaiting) return null;
-  return <Notice tone="blue" icon="mail-unread-outline" text={t('account.invitationWaiting')} action={{ label: t('account.confirm'), onPress: () => navigation.navigate('EmailProof') }} />;
+  return (
+    <Notice
+      tone="blue"
+      icon="mail-unread-outline"
+      text={t('account.invitationWaiting')}
+      action={{ label: t('account.confirm'), onPress: () => navigation.navigate('EmailProof') }}
+    />
+  );
 }

@@ -14,7 +14,12 @@ interface PlanCardProps extends LocationProps {
   isWaiting: boolean;
 }
 
-export const PlanCard = memo(function PlanCard({ location, connectorId, plan, isWaiting }: PlanCardProps) {
+export const PlanCard = memo(function PlanCard({
+  location,
+  connectorId,
+  plan,
+  isWaiting,
+}: PlanCardProps) {
   const { t } = useTranslation();
   const priceLimit = usePriceLimit(location.id);
   const { sendCommand, canSend } = useChargeCommand(connectorId);
@@ -22,7 +27,13 @@ export const PlanCard = memo(function PlanCard({ location, connectorId, plan, is
     <Card>
       <PlanChart title={t('home.plan')} location={location} plan={plan} priceLimit={priceLimit} />
       {isWaiting && plan.slots.length > 0 && (
-        <Button variant="tinted" tone="neutral" label={t('home.cancelPlan')} disabled={!canSend} onPress={() => sendCommand('stop')} />
+        <Button
+          variant="tinted"
+          tone="neutral"
+          label={t('home.cancelPlan')}
+          disabled={!canSend}
+          onPress={() => sendCommand('stop')}
+        />
       )}
     </Card>
   );

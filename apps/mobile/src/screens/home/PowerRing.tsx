@@ -14,9 +14,18 @@ const MAX_ANGLE = 0.76 * Math.PI;
 const COMPACT_WINDOW_HEIGHT = 700;
 
 const createArcPath = (fraction: number) =>
-  arc().cornerRadius(4)({ innerRadius: 43.5, outerRadius: 50, startAngle: -MAX_ANGLE, endAngle: (2 * fraction - 1) * MAX_ANGLE }) ?? '';
+  arc().cornerRadius(4)({
+    innerRadius: 43.5,
+    outerRadius: 50,
+    startAngle: -MAX_ANGLE,
+    endAngle: (2 * fraction - 1) * MAX_ANGLE,
+  }) ?? '';
 
-export function PowerRing({ connector: { state, currentKw, fullPowerKw } }: { connector: Connector }) {
+export function PowerRing({
+  connector: { state, currentKw, fullPowerKw },
+}: {
+  connector: Connector;
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatFixed, formatKw } = useNumberFormatters();
@@ -27,18 +36,29 @@ export function PowerRing({ connector: { state, currentKw, fullPowerKw } }: { co
     <View accessible style={styles.ring}>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
         <Path d={createArcPath(1)} fill={colors[tone].border} />
-        {currentKw > 0 && <Path d={createArcPath(clamp(currentKw / fullPowerKw, 0.04, 1))} fill={colors[tone].vivid} />}
+        {currentKw > 0 && (
+          <Path
+            d={createArcPath(clamp(currentKw / fullPowerKw, 0.04, 1))}
+            fill={colors[tone].vivid}
+          />
+        )}
       </Svg>
       <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
         <Row gap="xs">
           <Icon name={icon} size={14} tone={tone} />
-          <Text variant="overline" tone={tone} maxFontSizeMultiplier={1.2}>{t(`connector.states.${state}`)}</Text>
+          <Text variant="overline" tone={tone} maxFontSizeMultiplier={1.2}>
+            {t(`connector.states.${state}`)}
+          </Text>
         </Row>
         <Row gap="xs" align="baseline">
           <Text variant="figure">{state === 'unknown' ? '–' : formatFixed(currentKw, 1)}</Text>
-          <Text variant="action" tone="neutral" maxFontSizeMultiplier={1.2}>kW</Text>
+          <Text variant="action" tone="neutral" maxFontSizeMultiplier={1.2}>
+            kW
+          </Text>
         </Row>
-        <Text variant="caption" tone="neutral">{t('home.ofPower', { power: formatKw(fullPowerKw) })}</Text>
+        <Text variant="caption" tone="neutral">
+          {t('home.ofPower', { power: formatKw(fullPowerKw) })}
+        </Text>
       </Column>
     </View>
   );

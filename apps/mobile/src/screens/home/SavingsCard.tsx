@@ -8,7 +8,9 @@ import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { useGetMonthTotalsQuery } from '@/store/api/sessions-api';
 
-export const SavingsCard = memo(function SavingsCard({ location: { id, currency, timeZone } }: LocationProps) {
+export const SavingsCard = memo(function SavingsCard({
+  location: { id, currency, timeZone },
+}: LocationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatKwh } = useNumberFormatters();
@@ -17,14 +19,22 @@ export const SavingsCard = memo(function SavingsCard({ location: { id, currency,
   const { data: totals } = useGetMonthTotalsQuery({ locationId: id });
   if (!totals) return null;
 
-  const { savings = 0, sessions = 0, energyKwh = 0 } = totals.find((total) => total.month === month && total.currency === currency) ?? {};
+  const {
+    savings = 0,
+    sessions = 0,
+    energyKwh = 0,
+  } = totals.find((total) => total.month === month && total.currency === currency) ?? {};
   return (
     <Section>
       <ListRow
         icon="wallet-outline"
         title={t('home.savedInMonth', { month: formatMonth(month, 'LLLL') })}
         subtitle={`${t('sessions.count', { count: sessions })} · ${formatKwh(energyKwh)}`}
-        trailing={<Text variant="heading" tone="green">{formatMoney(savings, currency)}</Text>}
+        trailing={
+          <Text variant="heading" tone="green">
+            {formatMoney(savings, currency)}
+          </Text>
+        }
         onPress={() => navigation.navigate('Tabs', { screen: 'Sessions' })}
       />
     </Section>

@@ -2,7 +2,17 @@ import { carName, type Connector } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, ErrorNotice, Icon, IconTile, Row, Text, Touchable, useSheet } from '@/components';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Icon,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+  useSheet,
+} from '@/components';
 import { CarPicker } from '@/components/domain/CarPicker';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { usePlanSummary } from '@/hooks/use-plan-summary';
@@ -25,16 +35,24 @@ export function StatusCard({ location, connector }: LocationProps & { connector:
   const car = cars.find(({ id }) => id === connector.carId);
   const carLabel = car ? carName(car) : t('car.other');
   const { outlook } = connector.plan;
-  const needsStrategy = location.role === 'owner' && (outlook === 'noMode' || outlook === 'nothingPlanned');
+  const needsStrategy =
+    location.role === 'owner' && (outlook === 'noMode' || outlook === 'nothingPlanned');
 
   return (
     <Card tone={connector.state === 'charging' ? 'blue' : undefined} padding="md" gap="none">
       <PowerRing connector={connector} />
       <View style={styles.carRow}>
         {cars.length > 0 && (
-          <Touchable aria-label={t('car.change', { name: carLabel })} disabled={isOffline} onPress={carSheet.open} style={styles.carButton}>
+          <Touchable
+            aria-label={t('car.change', { name: carLabel })}
+            disabled={isOffline}
+            onPress={carSheet.open}
+            style={styles.carButton}
+          >
             <Icon name="car-sport" size={16} />
-            <Text variant="label" numberOfLines={1}>{carLabel}</Text>
+            <Text variant="label" numberOfLines={1}>
+              {carLabel}
+            </Text>
             <Icon name="chevron-down" size={14} />
           </Touchable>
         )}
@@ -42,12 +60,25 @@ export function StatusCard({ location, connector }: LocationProps & { connector:
       <View style={styles.summary}>
         <Row gap="md">
           <IconTile name={icon} tone={tone} />
-          <Text aria-live="polite" grow>{text}</Text>
+          <Text aria-live="polite" grow>
+            {text}
+          </Text>
         </Row>
-        {needsStrategy && <Button variant="tinted" label={t('home.chooseMode')} onPress={() => navigation.navigate('Tabs', { screen: 'Strategy' })} />}
+        {needsStrategy && (
+          <Button
+            variant="tinted"
+            label={t('home.chooseMode')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Strategy' })}
+          />
+        )}
         <ErrorNotice error={assignment.error} />
       </View>
-      <CarPicker sheet={carSheet} locationId={location.id} carId={connector.carId} onSelect={(carId) => void assignCar({ connectorId: connector.id, carId })} />
+      <CarPicker
+        sheet={carSheet}
+        locationId={location.id}
+        carId={connector.carId}
+        onSelect={(carId) => void assignCar({ connectorId: connector.id, carId })}
+      />
     </Card>
   );
 }
@@ -55,6 +86,20 @@ export function StatusCard({ location, connector }: LocationProps & { connector:
 const useStyles = createStyles((colors) => ({
   // Overlaps the opening at the bottom of the ring.
   carRow: { minHeight: spacing.xl, alignItems: 'center', marginTop: -spacing.xl },
-  carButton: { minHeight: sizes.touchTarget, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  summary: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderColor: colors.border, borderRadius: radii.md, backgroundColor: colors.card },
+  carButton: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  summary: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
 }));

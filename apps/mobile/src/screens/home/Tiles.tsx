@@ -35,7 +35,11 @@ function EnergyTile({ location, sessionId }: TilesProps) {
       tone="blue"
       label={t('home.energy')}
       value={formatKwh(session?.energyKwh ?? 0)}
-      caption={session ? t('home.costSoFar', { cost: formatMoney(session.cost, session.currency) }) : t('home.noSession')}
+      caption={
+        session
+          ? t('home.costSoFar', { cost: formatMoney(session.cost, session.currency) })
+          : t('home.noSession')
+      }
       onPress={session && (() => navigation.navigate('Session', { id: session.id }))}
     />
   );
@@ -105,10 +109,16 @@ function Tile({ icon, tone, label, value, caption, onPress }: TileProps) {
     <Card grow padding="md" gap="xs" onPress={onPress}>
       <Row gap="xs">
         <Icon name={icon} size={14} tone={tone} />
-        <Text variant="overline" tone="neutral" numberOfLines={1} adjustsFontSizeToFit>{label}</Text>
+        <Text variant="overline" tone="neutral" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </Text>
       </Row>
-      <Text variant="action" numberOfLines={1} adjustsFontSizeToFit>{value}</Text>
-      <Text variant="caption" tone="neutral">{caption}</Text>
+      <Text variant="action" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="caption" tone="neutral">
+        {caption}
+      </Text>
     </Card>
   );
 }

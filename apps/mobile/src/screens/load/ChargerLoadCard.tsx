@@ -2,7 +2,19 @@ import type { Connector } from '@lowtide/contract';
 import { sum } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, CardTitle, Column, DividedList, IconButton, ListRow, ProgressBar, Row, Text, useSheet } from '@/components';
+import {
+  Badge,
+  Card,
+  CardTitle,
+  Column,
+  DividedList,
+  IconButton,
+  ListRow,
+  ProgressBar,
+  Row,
+  Text,
+  useSheet,
+} from '@/components';
 import { ChargerBadge, CONNECTOR_STATE_STYLES } from '@/components/domain/badges';
 import { EditChargerSheet } from '@/components/domain/ChargerFields';
 import type { LocationProps } from '@/components/screen/LocationScreen';
@@ -22,36 +34,59 @@ export function ChargerLoadCard({ location, charger }: ChargerLoadProps) {
       <Row>
         <Column grow>
           <CardTitle title={charger.name} />
-          <Text variant="caption" tone="neutral">{t('load.chargerMax', { power: formatKw(charger.maxKw) })}</Text>
+          <Text variant="caption" tone="neutral">
+            {t('load.chargerMax', { power: formatKw(charger.maxKw) })}
+          </Text>
         </Column>
         <ChargerBadge status={charger.status} />
-        {location.role === 'owner' && <IconButton icon="create-outline" tone="green" label={t('load.editCharger', { name: charger.name })} onPress={sheet.open} />}
+        {location.role === 'owner' && (
+          <IconButton
+            icon="create-outline"
+            tone="green"
+            label={t('load.editCharger', { name: charger.name })}
+            onPress={sheet.open}
+          />
+        )}
       </Row>
       <DividedList>
         <PhaseBars location={location} charger={charger} />
-        {charger.connectors.map((connector) => <AllocationRow key={connector.id} location={location} connector={connector} />)}
+        {charger.connectors.map((connector) => (
+          <AllocationRow key={connector.id} location={location} connector={connector} />
+        ))}
       </DividedList>
       <EditChargerSheet sheet={sheet} charger={charger} />
     </Card>
   );
 }
 
-function PhaseBars({ location: { phases, mainFuseAmps }, charger: { connectors, status } }: ChargerLoadProps) {
+function PhaseBars({
+  location: { phases, mainFuseAmps },
+  charger: { connectors, status },
+}: ChargerLoadProps) {
   const { t } = useTranslation();
   const { formatAmps, formatFixed } = useNumberFormatters();
-  const ampsByPhase = Array.from({ length: phases }, (_, index) => sum(connectors.map(({ phaseAmps }) => phaseAmps[index] ?? 0)));
+  const ampsByPhase = Array.from({ length: phases }, (_, index) =>
+    sum(connectors.map(({ phaseAmps }) => phaseAmps[index] ?? 0)),
+  );
 
   return (
     <Column gap="sm" style={styles.phaseBars}>
       <Row>
-        <Text variant="overline" tone="neutral" grow>{t('load.drawByPhase')}</Text>
-        {connectors.some(({ ampsEstimated }) => ampsEstimated) && <Badge tone="amber" label={t('load.estimated')} />}
+        <Text variant="overline" tone="neutral" grow>
+          {t('load.drawByPhase')}
+        </Text>
+        {connectors.some(({ ampsEstimated }) => ampsEstimated) && (
+          <Badge tone="amber" label={t('load.estimated')} />
+        )}
       </Row>
       {ampsByPhase.map((amps, index) => (
         <Row key={index} gap="md" accessible>
           <Text variant="label">L{index + 1}</Text>
           <Column grow>
-            <ProgressBar fraction={amps / mainFuseAmps} tone={amps > mainFuseAmps ? 'red' : 'blue'} />
+            <ProgressBar
+              fraction={amps / mainFuseAmps}
+              tone={amps > mainFuseAmps ? 'red' : 'blue'}
+            />
           </Column>
           <Text align="right" style={styles.amps}>
             {status === 'offline' ? '–' : formatFixed(amps, 1)} / {formatAmps(mainFuseAmps)}
@@ -71,11 +106,19 @@ function AllocationRow({ location, connector }: LocationProps & { connector: Con
     <ListRow
       {...CONNECTOR_STATE_STYLES[state]}
       title={t('connector.name', { connectorNo })}
-      subtitle={state === 'charging' ? t('load.ampsPerPhase', { current: formatAmps(allocatedAmps) }) : reasonText}
+      subtitle={
+        state === 'charging'
+          ? t('load.ampsPerPhase', { current: formatAmps(allocatedAmps) })
+          : reasonText
+      }
       trailing={
         <Column align="flex-end">
-          <Text variant="action" tone={allocatedKw > 0 ? 'blue' : 'neutral'}>{formatKw(allocatedKw)}</Text>
-          <Text variant="caption" tone="neutral">{t('load.allocated')}</Text>
+          <Text variant="action" tone={allocatedKw > 0 ? 'blue' : 'neutral'}>
+            {formatKw(allocatedKw)}
+          </Text>
+          <Text variant="caption" tone="neutral">
+            {t('load.allocated')}
+          </Text>
         </Column>
       }
     />

@@ -1,7 +1,18 @@
 import { LocationPatch, type Connector } from '@lowtide/contract';
 import { availableAmps, availableKw, sum } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, IconButton, KeyFigure, Row, Sheet, StatRow, SubmitButton, useSheet } from '@/components';
+import {
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  KeyFigure,
+  Row,
+  Sheet,
+  StatRow,
+  SubmitButton,
+  useSheet,
+} from '@/components';
 import { FuseFields } from '@/components/domain/FuseFields';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { useNumberFormatters } from '@/hooks/use-formatters';
@@ -15,7 +26,10 @@ export function FuseCard({ location, connectors }: LocationProps & { connectors:
     <Card>
       <Row align="flex-start">
         <Column grow>
-          <KeyFigure label={t('load.mainFuse')} value={`${location.phases} × ${formatAmps(location.mainFuseAmps)}`} />
+          <KeyFigure
+            label={t('load.mainFuse')}
+            value={`${location.phases} × ${formatAmps(location.mainFuseAmps)}`}
+          />
         </Column>
         {location.role === 'owner' && <EditFuseButton location={location} />}
       </Row>
@@ -24,7 +38,11 @@ export function FuseCard({ location, connectors }: LocationProps & { connectors:
         stats={[
           { label: t('load.available'), value: formatKw(availableKw(location)), tone: 'green' },
           { label: t('load.perPhase'), value: formatAmps(availableAmps(location)) },
-          { label: t('load.inUse'), value: formatKw(sum(connectors.map(({ currentKw }) => currentKw))), tone: 'blue' },
+          {
+            label: t('load.inUse'),
+            value: formatKw(sum(connectors.map(({ currentKw }) => currentKw))),
+            tone: 'blue',
+          },
         ]}
       />
     </Card>
@@ -38,11 +56,19 @@ function EditFuseButton({ location: { id, mainFuseAmps, phases } }: LocationProp
   const form = useSchemaForm({
     schema: LocationPatch,
     defaultValues: { mainFuseAmps: String(mainFuseAmps), phases },
-    onSubmit: (fields) => updateLocation({ id, ...fields }).unwrap().then(sheet.close),
+    onSubmit: (fields) =>
+      updateLocation({ id, ...fields })
+        .unwrap()
+        .then(sheet.close),
   });
   return (
     <>
-      <IconButton icon="create-outline" tone="green" label={t('load.editFuse')} onPress={sheet.open} />
+      <IconButton
+        icon="create-outline"
+        tone="green"
+        label={t('load.editFuse')}
+        onPress={sheet.open}
+      />
       <Sheet sheet={sheet} title={t('load.editFuse')}>
         <FuseFields control={form.control} />
         <SubmitButton form={form} label={t('common.save')} />

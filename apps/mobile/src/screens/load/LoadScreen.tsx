@@ -19,8 +19,13 @@ function Load({ location }: LocationProps) {
       {(chargers) => (
         <ScreenBody>
           <OwnerOnlyNotice location={location} />
-          <FuseCard location={location} connectors={chargers.flatMap(({ connectors }) => connectors)} />
-          {chargers.filter(isPaired).map((charger) => <ChargerLoadCard key={charger.id} location={location} charger={charger} />)}
+          <FuseCard
+            location={location}
+            connectors={chargers.flatMap(({ connectors }) => connectors)}
+          />
+          {chargers.filter(isPaired).map((charger) => (
+            <ChargerLoadCard key={charger.id} location={location} charger={charger} />
+          ))}
           {chargers.some(isPaired) ? <Notice text={t('load.houseNotice')} /> : <NoCharger />}
         </ScreenBody>
       )}

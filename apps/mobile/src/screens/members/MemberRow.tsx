@@ -1,6 +1,15 @@
 import type { Membership } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Button, ConfirmSheet, ErrorNotice, ListRow, Notice, useSheet } from '@/components';
+import {
+  Avatar,
+  Badge,
+  Button,
+  ConfirmSheet,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  useSheet,
+} from '@/components';
 import { useRemoveMemberMutation, useResendInvitationMutation } from '@/store/api/members-api';
 import { useIsOffline } from '@/store/hooks';
 
@@ -23,7 +32,13 @@ export function MemberRow({ member, canManage }: { member: Membership; canManage
         trailing={<Badge label={t(`members.badges.${badge}`)} tone={BADGE_TONES[badge]} />}
         onPress={canManage ? sheet.open : undefined}
       />
-      <ConfirmSheet sheet={sheet} title={name} text={t(`members.${status}.text`)} confirmLabel={t(`members.${status}.remove`)} onConfirm={() => removeMember(member).unwrap()}>
+      <ConfirmSheet
+        sheet={sheet}
+        title={name}
+        text={t(`members.${status}.text`)}
+        confirmLabel={t(`members.${status}.remove`)}
+        onConfirm={() => removeMember(member).unwrap()}
+      >
         {status === 'pending' && <ResendButton member={member} />}
       </ConfirmSheet>
     </>
@@ -38,7 +53,14 @@ function ResendButton({ member }: { member: Membership }) {
   return (
     <>
       <ErrorNotice error={error} />
-      <Button variant="tinted" icon="paper-plane-outline" label={t('members.resend')} isLoading={isLoading} disabled={isOffline} onPress={() => void resendInvitation(member)} />
+      <Button
+        variant="tinted"
+        icon="paper-plane-outline"
+        label={t('members.resend')}
+        isLoading={isLoading}
+        disabled={isOffline}
+        onPress={() => void resendInvitation(member)}
+      />
     </>
   );
 }

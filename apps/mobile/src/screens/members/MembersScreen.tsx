@@ -1,7 +1,18 @@
 import { InvitationInput } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryBoundary, ScreenBody, Section, Sheet, SubmitButton, Text, TextField, useSheet } from '@/components';
+import {
+  Button,
+  Notice,
+  QueryBoundary,
+  ScreenBody,
+  Section,
+  Sheet,
+  SubmitButton,
+  Text,
+  TextField,
+  useSheet,
+} from '@/components';
 import { LeaveLocationButton } from '@/components/domain/LeaveLocationButton';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
@@ -25,9 +36,19 @@ function Members({ location }: LocationProps) {
         <ScreenBody footer={isOwner && <InviteButton locationId={location.id} />}>
           <OwnerOnlyNotice location={location} />
           <Section title={t('members.household')}>
-            {members.map((member) => <MemberRow key={member.id} member={member} canManage={isOwner && member.role !== 'owner'} />)}
+            {members.map((member) => (
+              <MemberRow
+                key={member.id}
+                member={member}
+                canManage={isOwner && member.role !== 'owner'}
+              />
+            ))}
           </Section>
-          {isOwner ? <Notice text={t('members.explanation')} /> : <LeaveLocationButton location={location} onLeft={() => navigation.goBack()} />}
+          {isOwner ? (
+            <Notice text={t('members.explanation')} />
+          ) : (
+            <LeaveLocationButton location={location} onLeft={() => navigation.goBack()} />
+          )}
         </ScreenBody>
       )}
     </QueryBoundary>
@@ -51,10 +72,24 @@ function InviteButton({ locationId }: { locationId: string }) {
 
   return (
     <>
-      <Button icon="person-add-outline" label={t('members.invite')} disabled={isOffline} onPress={sheet.open} />
+      <Button
+        icon="person-add-outline"
+        label={t('members.invite')}
+        disabled={isOffline}
+        onPress={sheet.open}
+      />
       <Sheet sheet={sheet} title={t('members.invite')}>
         <Text tone="neutral">{t('members.inviteText')}</Text>
-        <TextField control={form.control} name="email" label={t('auth.email')} kind="email" autoComplete="off" icon="mail-outline" returnKeyType="send" onSubmitEditing={form.submitForm} />
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          kind="email"
+          autoComplete="off"
+          icon="mail-outline"
+          returnKeyType="send"
+          onSubmitEditing={form.submitForm}
+        />
         <SubmitButton form={form} label={t('members.sendInvitation')} />
       </Sheet>
     </>

@@ -30,13 +30,22 @@ export function MoreScreen() {
         </Section>
         <Section>
           {LINKS.map(({ screen, key, icon, tone }) => (
-            <ListRow key={key} icon={icon} tone={tone} title={t(`${key}.title`)} subtitle={t(`${key}.subtitle`)} onPress={() => navigation.navigate(screen)} />
+            <ListRow
+              key={key}
+              icon={icon}
+              tone={tone}
+              title={t(`${key}.title`)}
+              subtitle={t(`${key}.subtitle`)}
+              onPress={() => navigation.navigate(screen)}
+            />
           ))}
         </Section>
         <Card>
           <PreferenceControls />
         </Card>
-        <Text variant="caption" tone="neutral" align="center">{t('more.version', { version: Constants.expoConfig?.version })}</Text>
+        <Text variant="caption" tone="neutral" align="center">
+          {t('more.version', { version: Constants.expoConfig?.version })}
+        </Text>
       </ScreenBody>
     </Screen>
   );

@@ -2,7 +2,16 @@ import { AlertKind, type Alert, type User } from '@lowtide/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import { Badge, ErrorNotice, ListRow, QueryBoundary, Screen, ScreenBody, Section, StackHeader } from '@/components';
+import {
+  Badge,
+  ErrorNotice,
+  ListRow,
+  QueryBoundary,
+  Screen,
+  ScreenBody,
+  Section,
+  StackHeader,
+} from '@/components';
 import { useDateFormatters } from '@/hooks/use-formatters';
 import { useGetUserQuery, useUpdateUserMutation } from '@/store/api/account-api';
 import { useGetAlertsQuery, useMarkAlertsReadMutation } from '@/store/api/alerts-api';
@@ -26,7 +35,9 @@ export function NotificationsScreen() {
           <ScreenBody>
             {user && (
               <Section title={t('notifications.tellMe')}>
-                {AlertKind.options.map((kind) => <ToggleRow key={kind} kind={kind} user={user} />)}
+                {AlertKind.options.map((kind) => (
+                  <ToggleRow key={kind} kind={kind} user={user} />
+                ))}
               </Section>
             )}
             <AlertList alerts={alerts} />
@@ -69,7 +80,9 @@ function AlertList({ alerts }: { alerts: Alert[] }) {
   const { t } = useTranslation();
   const [markAlertsRead] = useMarkAlertsReadMutation();
   // Alerts keep their "New" badge until the user leaves the screen.
-  const [initiallyReadIds] = useState(() => new Set(alerts.filter(({ read }) => read).map(({ id }) => id)));
+  const [initiallyReadIds] = useState(
+    () => new Set(alerts.filter(({ read }) => read).map(({ id }) => id)),
+  );
   const hasUnread = alerts.some(({ read }) => !read);
 
   useEffect(() => {
@@ -78,8 +91,16 @@ function AlertList({ alerts }: { alerts: Alert[] }) {
 
   return (
     <Section title={t('notifications.past')}>
-      {alerts.length === 0 && <ListRow icon="checkmark-done" title={t('notifications.emptyTitle')} subtitle={t('notifications.emptyText')} />}
-      {alerts.map((alert) => <AlertRow key={alert.id} alert={alert} isNew={!initiallyReadIds.has(alert.id)} />)}
+      {alerts.length === 0 && (
+        <ListRow
+          icon="checkmark-done"
+          title={t('notifications.emptyTitle')}
+          subtitle={t('notifications.emptyText')}
+        />
+      )}
+      {alerts.map((alert) => (
+        <AlertRow key={alert.id} alert={alert} isNew={!initiallyReadIds.has(alert.id)} />
+      ))}
     </Section>
   );
 }

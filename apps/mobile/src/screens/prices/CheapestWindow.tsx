@@ -22,7 +22,8 @@ function useWindowLengthMs(locationId: string) {
       return { fullPowerKw: connector?.fullPowerKw };
     },
   });
-  if (strategy?.mode !== 'priceLimit' || !strategy.targetKwh || !fullPowerKw) return DEFAULT_WINDOW_MS;
+  if (strategy?.mode !== 'priceLimit' || !strategy.targetKwh || !fullPowerKw)
+    return DEFAULT_WINDOW_MS;
   return Math.ceil((strategy.targetKwh / fullPowerKw) * 60) * MINUTE;
 }
 
@@ -41,10 +42,15 @@ export function CheapestWindow({ location }: LocationProps) {
       <Row gap="md">
         <IconTile name="trending-down" size={48} />
         <Column grow accessible>
-          <Text variant="overline" tone="green">{t('prices.cheapestWindow')}</Text>
+          <Text variant="overline" tone="green">
+            {t('prices.cheapestWindow')}
+          </Text>
           <Text variant="heading">{capitalize(formatPeriod(window, now))}</Text>
           <Text variant="caption" tone="neutral">
-            {t('prices.windowDetails', { duration: formatDuration(t, lengthMs), price: formatPrice(window.pricePerKwh, location.currency) })}
+            {t('prices.windowDetails', {
+              duration: formatDuration(t, lengthMs),
+              price: formatPrice(window.pricePerKwh, location.currency),
+            })}
           </Text>
         </Column>
       </Row>

@@ -16,7 +16,9 @@ export function CurrentPriceCard({ location }: LocationProps) {
 
   const currentPrice = priceAt(prices, now);
   const today = { from: localMidnight(now, timeZone), to: localMidnight(now, timeZone, 1) };
-  const todayValues = prices.filter(({ from }) => contains(today, from)).map(({ pricePerKwh }) => pricePerKwh);
+  const todayValues = prices
+    .filter(({ from }) => contains(today, from))
+    .map(({ pricePerKwh }) => pricePerKwh);
 
   function renderLimitBadge() {
     if (currentPrice === null || priceLimit === null) return null;
@@ -29,15 +31,30 @@ export function CurrentPriceCard({ location }: LocationProps) {
 
   return (
     <Card>
-      <KeyFigure label={t('prices.now')} value={currentPrice === null ? '–' : formatPrice(currentPrice, currency)} unit="/kWh" accessory={renderLimitBadge()} />
+      <KeyFigure
+        label={t('prices.now')}
+        value={currentPrice === null ? '–' : formatPrice(currentPrice, currency)}
+        unit="/kWh"
+        accessory={renderLimitBadge()}
+      />
       {todayValues.length > 0 && (
         <>
           <Divider />
           <StatRow
             stats={[
-              { label: t('prices.lowest'), value: formatPrice(Math.min(...todayValues), currency), tone: 'green' },
-              { label: t('prices.average'), value: formatPrice(sum(todayValues) / todayValues.length, currency) },
-              { label: t('prices.highest'), value: formatPrice(Math.max(...todayValues), currency) },
+              {
+                label: t('prices.lowest'),
+                value: formatPrice(Math.min(...todayValues), currency),
+                tone: 'green',
+              },
+              {
+                label: t('prices.average'),
+                value: formatPrice(sum(todayValues) / todayValues.length, currency),
+              },
+              {
+                label: t('prices.highest'),
+                value: formatPrice(Math.max(...todayValues), currency),
+              },
             ]}
           />
         </>

@@ -25,7 +25,11 @@ function Prices({ location }: LocationProps) {
           {points.length > 0 ? (
             <PriceOverview location={location} points={points} />
           ) : (
-            <EmptyState icon="hourglass-outline" title={t('prices.emptyTitle')} text={t('prices.emptyText', { area: location.priceArea })} />
+            <EmptyState
+              icon="hourglass-outline"
+              title={t('prices.emptyTitle')}
+              text={t('prices.emptyText', { area: location.priceArea })}
+            />
           )}
         </ScreenBody>
       )}
@@ -45,18 +49,34 @@ function PriceOverview({ location, points }: LocationProps & { points: PricePoin
   const tomorrow = localMidnight(now, timeZone, 1);
   // East of the market's time zone, the first hour of tomorrow belongs to today's auction.
   const hasTomorrow = isPriced(prices, { from: tomorrow, to: tomorrow + 2 * HOUR });
-  const span = { from: localMidnight(now, timeZone), to: Math.max(tomorrow, prices.at(-1)?.to ?? 0) };
+  const span = {
+    from: localMidnight(now, timeZone),
+    to: Math.max(tomorrow, prices.at(-1)?.to ?? 0),
+  };
 
   return (
     <>
       {isStale(fetchedAt, now) && <Notice tone="amber" text={t('prices.stale')} />}
       <CurrentPriceCard location={location} />
       <Card>
-        <PriceChart title={t('prices.byHour')} location={location} span={span} height={176} priceLimit={priceLimit} />
+        <PriceChart
+          title={t('prices.byHour')}
+          location={location}
+          span={span}
+          height={176}
+          priceLimit={priceLimit}
+        />
       </Card>
       <CheapestWindow location={location} />
-      {!hasTomorrow && <Notice icon="hourglass-outline" text={t('prices.tomorrowMissing', { time: formatTime(nextPublication(now)) })} />}
-      <Text variant="caption" tone="neutral" align="center">{t('prices.updated', { area: priceArea, time: formatRelativeTime(fetchedAt, now) })}</Text>
+      {!hasTomorrow && (
+        <Notice
+          icon="hourglass-outline"
+          text={t('prices.tomorrowMissing', { time: formatTime(nextPublication(now)) })}
+        />
+      )}
+      <Text variant="caption" tone="neutral" align="center">
+        {t('prices.updated', { area: priceArea, time: formatRelativeTime(fetchedAt, now) })}
+      </Text>
     </>
   );
 }

@@ -20,17 +20,34 @@ export function Facts({ session }: { session: SessionDetail }) {
   return (
     <Section title={t('session.facts')}>
       <CarRow session={session} />
-      <KeyValueRow label={t('session.charger')} value={`${session.chargerName} · ${t('connector.name', { connectorNo })}`} />
+      <KeyValueRow
+        label={t('session.charger')}
+        value={`${session.chargerName} · ${t('connector.name', { connectorNo })}`}
+      />
       <KeyValueRow label={t('session.pluggedIn')} value={formatDayAndTime(session.pluggedInAt)} />
       <KeyValueRow label={t('session.started')} value={formatDayAndTime(session.startedAt)} />
-      {endedAt !== null && <KeyValueRow label={t('session.ended')} value={formatDayAndTime(endedAt)} />}
-      {endedAt !== null && <KeyValueRow label={t('session.stopReason')} value={describeStopReason(t, session)} />}
-      <KeyValueRow label={t('session.timeCharging')} value={formatDuration(t, session.chargingSeconds * SECOND)} />
+      {endedAt !== null && (
+        <KeyValueRow label={t('session.ended')} value={formatDayAndTime(endedAt)} />
+      )}
+      {endedAt !== null && (
+        <KeyValueRow label={t('session.stopReason')} value={describeStopReason(t, session)} />
+      )}
+      <KeyValueRow
+        label={t('session.timeCharging')}
+        value={formatDuration(t, session.chargingSeconds * SECOND)}
+      />
       <KeyValueRow label={t('session.averagePower')} value={formatKw(session.averageKw)} />
       <KeyValueRow label={t('session.peakPower')} value={formatKw(session.peakKw)} />
-      {energyKwh > 0 && !session.incomplete && <KeyValueRow label={t('session.averagePrice')} value={`${formatPrice(session.cost / energyKwh, session.currency)}/kWh`} />}
+      {energyKwh > 0 && !session.incomplete && (
+        <KeyValueRow
+          label={t('session.averagePrice')}
+          value={`${formatPrice(session.cost / energyKwh, session.currency)}/kWh`}
+        />
+      )}
       <KeyValueRow label={t('session.meterStart')} value={formatMeter(session.meterStartWh)} />
-      {meterStopWh !== null && <KeyValueRow label={t('session.meterStop')} value={formatMeter(meterStopWh)} />}
+      {meterStopWh !== null && (
+        <KeyValueRow label={t('session.meterStop')} value={formatMeter(meterStopWh)} />
+      )}
     </Section>
   );
 }
@@ -43,9 +60,19 @@ function CarRow({ session: { id, locationId, carId, carName } }: { session: Sess
   const canCorrect = useCurrentLocation()?.role === 'owner' && !isOffline;
   return (
     <>
-      <ListRow icon="car-sport-outline" title={carName ?? t('car.other')} subtitle={canCorrect ? t('session.correctCar') : undefined} onPress={canCorrect ? sheet.open : undefined} />
+      <ListRow
+        icon="car-sport-outline"
+        title={carName ?? t('car.other')}
+        subtitle={canCorrect ? t('session.correctCar') : undefined}
+        onPress={canCorrect ? sheet.open : undefined}
+      />
       <ErrorNotice error={error} />
-      <CarPicker sheet={sheet} locationId={locationId} carId={carId} onSelect={(selectedId) => void correctCar({ id, carId: selectedId })} />
+      <CarPicker
+        sheet={sheet}
+        locationId={locationId}
+        carId={carId}
+        onSelect={(selectedId) => void correctCar({ id, carId: selectedId })}
+      />
     </>
   );
 }

@@ -14,7 +14,10 @@ export function Receipt({ session }: { session: SessionDetail }) {
   return (
     <Card gap="sm">
       <CardTitle title={t('session.receipt')} />
-      <ReceiptRow variant="caption" cells={[t('session.hour'), 'kWh', formatPriceUnit(currency), t('session.cost')]} />
+      <ReceiptRow
+        variant="caption"
+        cells={[t('session.hour'), 'kWh', formatPriceUnit(currency), t('session.cost')]}
+      />
       {hours.map(({ startsAt, energyKwh, pricePerKwh, cost }) => (
         <ReceiptRow
           key={startsAt}
@@ -28,19 +31,41 @@ export function Receipt({ session }: { session: SessionDetail }) {
         />
       ))}
       <Divider />
-      <ReceiptRow variant="label" cells={[t('session.total'), formatFixed(session.energyKwh, 3), '', formatMoney(session.cost, currency)]} />
-      <Text variant="caption" tone="neutral">{t('session.priceContents', { fee: formatPrice(session.gridFeePerKwh, currency) })}</Text>
+      <ReceiptRow
+        variant="label"
+        cells={[
+          t('session.total'),
+          formatFixed(session.energyKwh, 3),
+          '',
+          formatMoney(session.cost, currency),
+        ]}
+      />
+      <Text variant="caption" tone="neutral">
+        {t('session.priceContents', { fee: formatPrice(session.gridFeePerKwh, currency) })}
+      </Text>
     </Card>
   );
 }
 
 const COLUMN_WEIGHTS = [6, 4, 6, 7];
 
-function ReceiptRow({ cells, variant }: { cells: string[]; variant: 'caption' | 'body' | 'label' }) {
+function ReceiptRow({
+  cells,
+  variant,
+}: {
+  cells: string[];
+  variant: 'caption' | 'body' | 'label';
+}) {
   return (
     <Row gap="none" accessible>
       {cells.map((cell, index) => (
-        <Text key={index} variant={variant} tone={variant === 'caption' ? 'neutral' : undefined} align={index === 0 ? 'left' : 'right'} style={[styles.cell, { flex: COLUMN_WEIGHTS[index] }]}>
+        <Text
+          key={index}
+          variant={variant}
+          tone={variant === 'caption' ? 'neutral' : undefined}
+          align={index === 0 ? 'left' : 'right'}
+          style={[styles.cell, { flex: COLUMN_WEIGHTS[index] }]}
+        >
           {cell}
         </Text>
       ))}

@@ -27,14 +27,22 @@ export function SavingsHero({ session }: { session: SessionDetail }) {
         accessory={
           <>
             <SessionBadge session={session} />
-            {savings > 0 && baselineCost > 0 && <Badge tone="green" icon="trending-down" label={t('session.percentLess', { percent: formatPercent(savings / baselineCost) })} />}
+            {savings > 0 && baselineCost > 0 && (
+              <Badge
+                tone="green"
+                icon="trending-down"
+                label={t('session.percentLess', { percent: formatPercent(savings / baselineCost) })}
+              />
+            )}
           </>
         }
       />
       {costBars.map(({ label, amount, tone }) => (
         <Column key={label} gap="xs" accessible>
           <Row>
-            <Text tone="neutral" grow>{label}</Text>
+            <Text tone="neutral" grow>
+              {label}
+            </Text>
             <Text variant="action">{formatMoney(amount, currency)}</Text>
           </Row>
           <ProgressBar fraction={amount / maxAmount} tone={tone} />
@@ -48,7 +56,8 @@ export function SavingsHero({ session }: { session: SessionDetail }) {
           baseline: formatMoney(baselineCost, currency),
           cost: formatMoney(cost, currency),
         })}
-        {extraCost > 0 && ` ${t('session.extraCost', { amount: formatMoney(extraCost, currency) })}`}
+        {extraCost > 0 &&
+          ` ${t('session.extraCost', { amount: formatMoney(extraCost, currency) })}`}
       </Text>
     </Card>
   );

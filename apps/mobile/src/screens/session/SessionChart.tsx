@@ -27,7 +27,10 @@ export function SessionChart({ session }: { session: SessionDetail }) {
   const { currency } = session;
   const prices = session.prices.map(fromIsoSpan);
   const baseline = fromIsoSpan(session.baseline);
-  const curve = session.curve.map(({ at, powerKw }): CurvePoint => ({ at: Date.parse(at), powerKw }));
+  const curve = session.curve.map(({ at, powerKw }): CurvePoint => ({
+    at: Date.parse(at),
+    powerKw,
+  }));
   const from = Date.parse(session.pluggedInAt);
   const unpluggedAt = session.unpluggedAt ? Date.parse(session.unpluggedAt) : 0;
   const to = Math.max(from + MINUTE, baseline.to, unpluggedAt, curve.at(-1)?.at ?? 0);
@@ -46,25 +49,54 @@ export function SessionChart({ session }: { session: SessionDetail }) {
     <Card gap="sm">
       <Column>
         <CardTitle title={t('session.chartTitle')} />
-        <Text variant={touchedAt ? 'tag' : 'caption'} tone={touchedAt ? undefined : 'neutral'} aria-live="polite">
+        <Text
+          variant={touchedAt ? 'tag' : 'caption'}
+          tone={touchedAt ? undefined : 'neutral'}
+          aria-live="polite"
+        >
           {touchedAt ? describeInstant(touchedAt) : t('session.chartHint')}
         </Text>
       </Column>
       <TimeChart
-        description={t('session.chartDescription', { from: formatDayAndTime(from), to: formatDayAndTime(to), power: formatKw(session.peakKw) })}
+        description={t('session.chartDescription', {
+          from: formatDayAndTime(from),
+          to: formatDayAndTime(to),
+          power: formatKw(session.peakKw),
+        })}
         span={{ from, to }}
         timeZone={session.timeZone}
         height={164}
         leftAxis={{ values: [session.peakKw, baseline.kw], unit: 'kW', tone: 'blue' }}
-        rightAxis={{ values: prices.map(({ pricePerKwh }) => pricePerKwh), unit: formatPriceUnit(currency) }}
+        rightAxis={{
+          values: prices.map(({ pricePerKwh }) => pricePerKwh),
+          unit: formatPriceUnit(currency),
+        }}
         cursorAt={touchedAt}
         onTouch={setTouchedAt}
       >
         {({ x, yLeft, yRight }) => (
           <>
-            {prices.map((price) => <Bar key={price.from} x={x} y={yRight} span={price} value={price.pricePerKwh} fill={colors.neutral.border} />)}
+            {prices.map((price) => (
+              <Bar
+                key={price.from}
+                x={x}
+                y={yRight}
+                span={price}
+                value={price.pricePerKwh}
+                fill={colors.neutral.border}
+              />
+            ))}
             <PowerCurve curve={curve} x={x} y={yLeft} />
-            <Rect x={x(baseline.from)} y={yLeft(baseline.kw)} width={x(baseline.to) - x(baseline.from)} height={yLeft(0) - yLeft(baseline.kw)} fill="none" stroke={colors.text} strokeWidth={1.5} strokeDasharray={DASH_PATTERN} />
+            <Rect
+              x={x(baseline.from)}
+              y={yLeft(baseline.kw)}
+              width={x(baseline.to) - x(baseline.from)}
+              height={yLeft(0) - yLeft(baseline.kw)}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={1.5}
+              strokeDasharray={DASH_PATTERN}
+            />
           </>
         )}
       </TimeChart>
@@ -83,7 +115,9 @@ function PowerCurve({ curve, x, y }: { curve: CurvePoint[]; x: Scale; y: Scale }
   const { blue } = useColors();
   // d3 ends a segment at its last defined point, so the step before a gap needs an explicit end.
   const points = curve.flatMap((point, index) =>
-    point.powerKw === null ? [{ at: point.at, powerKw: curve[index - 1]?.powerKw ?? null }, point] : point,
+    point.powerKw === null
+      ? [{ at: point.at, powerKw: curve[index - 1]?.powerKw ?? null }, point]
+      : point,
   );
   const drawArea = area<CurvePoint>()
     .defined(({ powerKw }) => powerKw !== null)
@@ -95,7 +129,13 @@ function PowerCurve({ curve, x, y }: { curve: CurvePoint[]; x: Scale; y: Scale }
   return (
     <>
       <Path d={drawArea(points) ?? ''} fill={blue.vivid} fillOpacity={0.35} />
-      <Path d={drawArea.lineY1()(points) ?? ''} fill="none" stroke={blue.vivid} strokeWidth={2.5} strokeLinejoin="round" />
+      <Path
+        d={drawArea.lineY1()(points) ?? ''}
+        fill="none"
+        stroke={blue.vivid}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+      />
     </>
   );
 }

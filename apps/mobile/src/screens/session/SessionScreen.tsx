@@ -14,11 +14,23 @@ export function SessionScreen({ route }: ScreenProps<'Session'>) {
   const query = useGetSessionQuery(route.params.id, { refetchOnMountOrArgChange: true });
   const { formatDate } = useDateFormatters(query.data?.timeZone ?? 'UTC');
   return (
-    <Screen header={<StackHeader title={t('session.title')} subtitle={query.data && formatDate(query.data.startedAt, 'EEE d MMMM yyyy')} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('session.title')}
+          subtitle={query.data && formatDate(query.data.startedAt, 'EEE d MMMM yyyy')}
+        />
+      }
+    >
       <QueryBoundary query={query} skeletonHeights={[260, 280, 160]}>
         {(session) => (
           <ScreenBody>
-            {session.status === 'failed' && <Notice tone="red" text={t('session.failedNotice', { reason: describeStopReason(t, session) })} />}
+            {session.status === 'failed' && (
+              <Notice
+                tone="red"
+                text={t('session.failedNotice', { reason: describeStopReason(t, session) })}
+              />
+            )}
             {session.incomplete && <Notice tone="amber" text={t('session.incompleteNotice')} />}
             <SavingsHero session={session} />
             <SessionChart session={session} />

@@ -15,7 +15,12 @@ export interface MonthSelection {
 }
 
 /** Savings by month, with the newest on the right. `totals` must be newest first. */
-export function MonthBars({ totals, timeZone, selectedMonth, onSelectMonth }: MonthSelection & { totals: MonthTotal[]; timeZone: string }) {
+export function MonthBars({
+  totals,
+  timeZone,
+  selectedMonth,
+  onSelectMonth,
+}: MonthSelection & { totals: MonthTotal[]; timeZone: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useNumberFormatters();
@@ -42,7 +47,11 @@ export function MonthBars({ totals, timeZone, selectedMonth, onSelectMonth }: Mo
             <View style={styles.barArea}>
               <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
             </View>
-            <Text variant={isSelected ? 'tag' : 'caption'} tone={isSelected ? 'green' : 'neutral'} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant={isSelected ? 'tag' : 'caption'}
+              tone={isSelected ? 'green' : 'neutral'}
+              maxFontSizeMultiplier={1.2}
+            >
               {formatMonth(month, 'LLL')}
             </Text>
           </Touchable>

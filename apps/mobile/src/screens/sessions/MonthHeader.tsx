@@ -27,11 +27,13 @@ export function MonthHeader({ location, carId, month, totals }: MonthHeaderProps
   const { formatMonth } = useDateFormatters(location.timeZone);
   const [shareCsv, { isLoading, error }] = useShareMonthCsvMutation();
 
-  const formatAmounts = (field: 'cost' | 'savings' | 'netSavings') => totals.map((total) => formatMoney(total[field], total.currency)).join(' + ');
+  const formatAmounts = (field: 'cost' | 'savings' | 'netSavings') =>
+    totals.map((total) => formatMoney(total[field], total.currency)).join(' + ');
   const details = [
     formatKwh(sum(totals.map(({ energyKwh }) => energyKwh))),
     formatAmounts('cost'),
-    totals.some(({ savings, netSavings }) => netSavings !== savings) && t('sessions.net', { amount: formatAmounts('netSavings') }),
+    totals.some(({ savings, netSavings }) => netSavings !== savings) &&
+      t('sessions.net', { amount: formatAmounts('netSavings') }),
     totals.some(({ incomplete }) => incomplete) && t('sessions.incomplete'),
   ];
 
@@ -40,10 +42,16 @@ export function MonthHeader({ location, carId, month, totals }: MonthHeaderProps
       <Row gap="xs">
         <Column grow accessible>
           <Row wrap gap="none" justify="space-between" align="baseline">
-            <Text role="heading" variant="action">{capitalize(formatMonth(month))}</Text>
-            <Text variant="label" tone="green">{t('sessions.savedAmount', { amount: formatAmounts('savings') })}</Text>
+            <Text role="heading" variant="action">
+              {capitalize(formatMonth(month))}
+            </Text>
+            <Text variant="label" tone="green">
+              {t('sessions.savedAmount', { amount: formatAmounts('savings') })}
+            </Text>
           </Row>
-          <Text variant="caption" tone="neutral">{details.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption" tone="neutral">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
         </Column>
         <IconButton
           icon="share-outline"
@@ -60,5 +68,11 @@ export function MonthHeader({ location, carId, month, totals }: MonthHeaderProps
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { paddingLeft: spacing.lg + spacing.xs, paddingRight: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs, backgroundColor: colors.page },
+  header: {
+    paddingLeft: spacing.lg + spacing.xs,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.page,
+  },
 }));

@@ -19,14 +19,31 @@ interface SessionListProps extends LocationProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function SessionList({ location, carId, month, totals, header, onRefresh }: SessionListProps) {
+export function SessionList({
+  location,
+  carId,
+  month,
+  totals,
+  header,
+  onRefresh,
+}: SessionListProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { currentData, error, hasNextPage, fetchNextPage, refetch } = useGetSessionsInfiniteQuery({ locationId: location.id, carId, month });
+  const { currentData, error, hasNextPage, fetchNextPage, refetch } = useGetSessionsInfiniteQuery({
+    locationId: location.id,
+    carId,
+    month,
+  });
 
-  const items = useMemo(() => buildListItems(currentData?.pages.flatMap((page) => page.items) ?? [], totals), [currentData, totals]);
-  const monthIndices = useMemo(() => items.flatMap(({ type }, index) => (type === 'month' ? index : [])), [items]);
+  const items = useMemo(
+    () => buildListItems(currentData?.pages.flatMap((page) => page.items) ?? [], totals),
+    [currentData, totals],
+  );
+  const monthIndices = useMemo(
+    () => items.flatMap(({ type }, index) => (type === 'month' ? index : [])),
+    [items],
+  );
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -35,7 +52,13 @@ export function SessionList({ location, carId, month, totals, header, onRefresh 
   }
 
   function renderFooter() {
-    if (error) return <ErrorNotice error={error} onRetry={() => void (hasNextPage ? fetchNextPage() : refetch())} />;
+    if (error)
+      return (
+        <ErrorNotice
+          error={error}
+          onRetry={() => void (hasNextPage ? fetchNextPage() : refetch())}
+        />
+      );
     if (!currentData || hasNextPage) return <Skeleton heights={[56, 56, 56]} />;
     return items.length === 0 && <Notice text={t('sessions.noMatches')} />;
   }
@@ -47,7 +70,13 @@ export function SessionList({ location, carId, month, totals, header, onRefresh 
       getItemType={({ type }) => type}
       renderItem={({ item }) =>
         item.type === 'month' ? (
-          <MonthHeader key={item.month} location={location} carId={carId} month={item.month} totals={item.totals} />
+          <MonthHeader
+            key={item.month}
+            location={location}
+            carId={carId}
+            month={item.month}
+            totals={item.totals}
+          />
         ) : (
           <SessionRow session={item.session} isFirst={item.isFirst} isLast={item.isLast} />
         )
@@ -55,7 +84,9 @@ export function SessionList({ location, carId, month, totals, header, onRefresh 
       stickyHeaderIndices={monthIndices}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={[styles.footer, { paddingBottom: bottomInset }]}>{renderFooter()}</View>}
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{renderFooter()}</View>
+      }
       onEndReached={() => hasNextPage && void fetchNextPage()}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}

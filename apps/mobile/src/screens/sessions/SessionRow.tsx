@@ -25,24 +25,39 @@ export const SessionRow = memo(function SessionRow({ session, isFirst, isLast }:
   const timeRange = `${formatTime(startedAt)}–${endedAt ? formatTime(endedAt) : t('time.now')}`;
 
   return (
-    <Touchable testID="session-row" onPress={() => navigation.navigate('Session', { id })} style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <Touchable
+      testID="session-row"
+      onPress={() => navigation.navigate('Session', { id })}
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
       <Column align="center" style={[styles.day, isActive && styles.activeDay]}>
-        <Text variant="label" tone={isActive ? 'blue' : undefined}>{formatDate(startedAt, 'd')}</Text>
-        <Text variant="caption" tone={isActive ? 'blue' : 'neutral'}>{formatDate(startedAt, 'EEE')}</Text>
+        <Text variant="label" tone={isActive ? 'blue' : undefined}>
+          {formatDate(startedAt, 'd')}
+        </Text>
+        <Text variant="caption" tone={isActive ? 'blue' : 'neutral'}>
+          {formatDate(startedAt, 'EEE')}
+        </Text>
       </Column>
       <Column grow>
         <Row>
           <Row grow>
-            <Text variant="label" numberOfLines={1}>{session.carName ?? session.chargerName}</Text>
+            <Text variant="label" numberOfLines={1}>
+              {session.carName ?? session.chargerName}
+            </Text>
             <SessionBadge session={session} />
           </Row>
           <Text variant="label">{formatMoney(session.cost, currency)}</Text>
         </Row>
         <Row align="flex-start">
           <Text variant="caption" tone="neutral" grow>
-            {timeRange} · {formatKwh(session.energyKwh)} · {t('connector.shortName', { connectorNo })}
+            {timeRange} · {formatKwh(session.energyKwh)} ·{' '}
+            {t('connector.shortName', { connectorNo })}
           </Text>
-          <Text variant="tag" tone={savings > 0 ? 'green' : 'neutral'} aria-label={t('sessions.savedAmount', { amount: formatMoney(savings, currency) })}>
+          <Text
+            variant="tag"
+            tone={savings > 0 ? 'green' : 'neutral'}
+            aria-label={t('sessions.savedAmount', { amount: formatMoney(savings, currency) })}
+          >
             ↓ {formatMoney(savings, currency)}
           </Text>
         </Row>
@@ -52,9 +67,24 @@ export const SessionRow = memo(function SessionRow({ session, isFirst, isLast }:
 });
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginHorizontal: spacing.lg, padding: spacing.sm, paddingRight: spacing.md, borderWidth: 1, borderBottomWidth: 0, borderColor: colors.border, backgroundColor: colors.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
-  lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
   day: { minWidth: 42, paddingVertical: 3, borderRadius: radii.sm, backgroundColor: colors.inset },
   activeDay: { backgroundColor: colors.blue.tint },
 }));

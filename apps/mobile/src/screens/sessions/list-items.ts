@@ -12,6 +12,14 @@ export function buildListItems(sessions: Session[], totals: MonthTotal[]): ListI
     const isLast = sessions[index + 1]?.month !== month;
     const row: ListItem = { type: 'session', key: id, session, isFirst, isLast };
     if (!isFirst) return [row];
-    return [{ type: 'month', key: `month-${id}`, month, totals: totals.filter((total) => total.month === month) }, row];
+    return [
+      {
+        type: 'month',
+        key: `month-${id}`,
+        month,
+        totals: totals.filter((total) => total.month === month),
+      },
+      row,
+    ];
   });
 }

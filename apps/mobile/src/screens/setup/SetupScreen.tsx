@@ -28,7 +28,14 @@ export function SetupScreen() {
   }
 
   return (
-    <Screen header={<StackHeader title={t('setup.title')} action={<Button variant="plain" label={t('common.skip')} onPress={advanceStep} />} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('setup.title')}
+          action={<Button variant="plain" label={t('common.skip')} onPress={advanceStep} />}
+        />
+      }
+    >
       <Progress stepIndex={stepIndex} />
       <Form onDone={advanceStep} />
     </Screen>
@@ -67,8 +74,17 @@ function Progress({ stepIndex }: { stepIndex: number }) {
   );
 
   return (
-    <View accessible role="group" aria-label={t('setup.progress', { step: stepIndex + 1, total: STEPS.length })}>
-      <StepIndicator stepCount={STEPS.length} currentPosition={stepIndex} labels={STEPS.map(({ name }) => t(`setup.${name}`))} customStyles={customStyles} />
+    <View
+      accessible
+      role="group"
+      aria-label={t('setup.progress', { step: stepIndex + 1, total: STEPS.length })}
+    >
+      <StepIndicator
+        stepCount={STEPS.length}
+        currentPosition={stepIndex}
+        labels={STEPS.map(({ name }) => t(`setup.${name}`))}
+        customStyles={customStyles}
+      />
     </View>
   );
 }

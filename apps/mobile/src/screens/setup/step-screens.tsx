@@ -13,7 +13,14 @@ export function LocationFormScreen({ route: { params }, navigation }: ScreenProp
   const location = useGetLocationsQuery().data?.find(({ id }) => id === params?.id);
   const isDeleted = params !== undefined && !location;
   return (
-    <Screen header={<StackHeader title={t(params ? 'setup.location' : 'location.add')} subtitle={location?.name} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t(params ? 'setup.location' : 'location.add')}
+          subtitle={location?.name}
+        />
+      }
+    >
       {!isDeleted && <LocationForm location={location} onDone={() => navigation.goBack()} />}
     </Screen>
   );

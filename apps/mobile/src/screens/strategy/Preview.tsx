@@ -11,12 +11,19 @@ import { useIsOffline } from '@/store/hooks';
 import { SolarDayChart } from './SolarDayChart';
 
 /** What `settings` would do, as computed by the server's planner. */
-export function Preview({ location, settings }: LocationProps & { settings: PreviewSettings | undefined }) {
+export function Preview({
+  location,
+  settings,
+}: LocationProps & { settings: PreviewSettings | undefined }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
   // `data` keeps the previous result during a fetch, so the chart does not flicker while typing.
-  const { data: preview, error, refetch } = usePreviewStrategyQuery(
+  const {
+    data: preview,
+    error,
+    refetch,
+  } = usePreviewStrategyQuery(
     settings && isFocused && !isOffline ? { locationId: location.id, settings } : skipToken,
   );
 
@@ -31,7 +38,12 @@ export function Preview({ location, settings }: LocationProps & { settings: Prev
         <SolarDayChart day={preview.solarDay} timeZone={location.timeZone} />
       ) : (
         <>
-          <PlanChart title={t('strategy.preview')} location={location} plan={preview} priceLimit={settings.mode === 'priceLimit' ? settings.priceLimit : null} />
+          <PlanChart
+            title={t('strategy.preview')}
+            location={location}
+            plan={preview}
+            priceLimit={settings.mode === 'priceLimit' ? settings.priceLimit : null}
+          />
           <PlanVerdict location={location} plan={preview} />
         </>
       )}

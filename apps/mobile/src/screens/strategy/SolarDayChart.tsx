@@ -11,14 +11,24 @@ import { TimeChart } from '@/components/charts/TimeChart';
 import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useColors } from '@/theme';
 
-export function SolarDayChart({ day, timeZone }: { day: NonNullable<StrategyPreview['solarDay']>; timeZone: string }) {
+export function SolarDayChart({
+  day,
+  timeZone,
+}: {
+  day: NonNullable<StrategyPreview['solarDay']>;
+  timeZone: string;
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatKw, formatKwh } = useNumberFormatters();
   const { formatTimeRange } = useDateFormatters(timeZone);
   const [touchedAt, setTouchedAt] = useState<number>();
 
-  const hours = day.hours.map(({ startsAt, ...power }) => ({ ...power, from: Date.parse(startsAt), to: Date.parse(startsAt) + HOUR }));
+  const hours = day.hours.map(({ startsAt, ...power }) => ({
+    ...power,
+    from: Date.parse(startsAt),
+    to: Date.parse(startsAt) + HOUR,
+  }));
   const touchedHour = hours.find((hour) => touchedAt !== undefined && contains(hour, touchedAt));
   const peakSolarKw = Math.max(...hours.map(({ solarKw }) => solarKw));
   const hasCharging = day.solarKwh + day.gridKwh > 0;
@@ -28,7 +38,11 @@ export function SolarDayChart({ day, timeZone }: { day: NonNullable<StrategyPrev
       <CardTitle title={t('solar.title')} />
       <Text variant="caption" tone="neutral" aria-live="polite">
         {touchedHour
-          ? t('solar.readout', { time: formatTimeRange(touchedHour.from, touchedHour.to), solar: formatKw(touchedHour.solarKw), charge: formatKw(touchedHour.chargeKw) })
+          ? t('solar.readout', {
+              time: formatTimeRange(touchedHour.from, touchedHour.to),
+              solar: formatKw(touchedHour.solarKw),
+              charge: formatKw(touchedHour.chargeKw),
+            })
           : t(hasCharging ? 'solar.explanation' : 'solar.tooWeak')}
       </Text>
       <TimeChart
@@ -36,20 +50,39 @@ export function SolarDayChart({ day, timeZone }: { day: NonNullable<StrategyPrev
         span={{ from: hours[0]?.from ?? 0, to: hours.at(-1)?.to ?? 0 }}
         timeZone={timeZone}
         height={112}
-        leftAxis={{ values: [1, peakSolarKw, ...hours.map(({ chargeKw }) => chargeKw)], unit: 'kW' }}
+        leftAxis={{
+          values: [1, peakSolarKw, ...hours.map(({ chargeKw }) => chargeKw)],
+          unit: 'kW',
+        }}
         cursorAt={touchedAt}
         onTouch={setTouchedAt}
       >
         {({ x, yLeft: y }) => (
           <>
-            {hours.filter(({ chargeKw }) => chargeKw > 0).map((hour) => (
-              <Fragment key={hour.from}>
-                {hour.chargeKw > hour.solarKw && <Bar x={x} y={y} span={hour} value={hour.chargeKw} fill={colors.blue.vivid} />}
-                {hour.solarKw > 0 && <Bar x={x} y={y} span={hour} value={Math.min(hour.solarKw, hour.chargeKw)} fill={colors.amber.vivid} />}
-              </Fragment>
-            ))}
+            {hours
+              .filter(({ chargeKw }) => chargeKw > 0)
+              .map((hour) => (
+                <Fragment key={hour.from}>
+                  {hour.chargeKw > hour.solarKw && (
+                    <Bar x={x} y={y} span={hour} value={hour.chargeKw} fill={colors.blue.vivid} />
+                  )}
+                  {hour.solarKw > 0 && (
+                    <Bar
+                      x={x}
+                      y={y}
+                      span={hour}
+                      value={Math.min(hour.solarKw, hour.chargeKw)}
+                      fill={colors.amber.vivid}
+                    />
+                  )}
+                </Fragment>
+              ))}
             <Path
-              d={line().curve(curveMonotoneX)(hours.map(({ from, solarKw }) => [x(from + HOUR / 2), y(solarKw)])) ?? ''}
+              d={
+                line().curve(curveMonotoneX)(
+                  hours.map(({ from, solarKw }) => [x(from + HOUR / 2), y(solarKw)]),
+                ) ?? ''
+              }
               fill="none"
               stroke={colors.amber.strong}
               strokeWidth={1.5}

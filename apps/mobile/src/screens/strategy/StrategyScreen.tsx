@@ -1,6 +1,14 @@
 import type { Mode, Strategy } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Card, CardTitle, ChoiceTiles, QueryBoundary, ScreenBody, SubmitButton, Text } from '@/components';
+import {
+  Card,
+  CardTitle,
+  ChoiceTiles,
+  QueryBoundary,
+  ScreenBody,
+  SubmitButton,
+  Text,
+} from '@/components';
 import { CoordinatesFields } from '@/components/domain/CoordinatesFields';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
@@ -38,7 +46,16 @@ function StrategyForm({ location, strategy }: LocationProps & { strategy: Strate
 
   return (
     <ScreenBody
-      footer={!readOnly && <SubmitButton form={form} label={t(isSaved ? 'common.saved' : 'common.save')} icon={isSaved ? 'checkmark' : undefined} disabled={isSaved} />}
+      footer={
+        !readOnly && (
+          <SubmitButton
+            form={form}
+            label={t(isSaved ? 'common.saved' : 'common.save')}
+            icon={isSaved ? 'checkmark' : undefined}
+            disabled={isSaved}
+          />
+        )
+      }
     >
       <OwnerOnlyNotice location={location} />
       <ChoiceTiles<Mode>

@@ -18,21 +18,48 @@ export function PriceLimitFields({ location, ...field }: ModeFieldsProps & Locat
   const now = useNow();
   const { formatPriceUnit, formatPrice } = useNumberFormatters();
   const { currency } = location;
-  const upcoming = usePrices(location).filter(({ to }) => to > now).map(({ pricePerKwh }) => pricePerKwh);
+  const upcoming = usePrices(location)
+    .filter(({ to }) => to > now)
+    .map(({ pricePerKwh }) => pricePerKwh);
   const rangeHint =
     upcoming.length > 0
-      ? t('strategy.priceRange', { min: formatPrice(Math.min(...upcoming), currency), max: formatPrice(Math.max(...upcoming), currency) })
+      ? t('strategy.priceRange', {
+          min: formatPrice(Math.min(...upcoming), currency),
+          max: formatPrice(Math.max(...upcoming), currency),
+        })
       : undefined;
 
   return (
     <>
-      <TextField {...field} name="priceLimit" label={t('strategy.priceLimit')} hint={rangeHint} kind="signedDecimal" unit={formatPriceUnit(currency)} />
+      <TextField
+        {...field}
+        name="priceLimit"
+        label={t('strategy.priceLimit')}
+        hint={rangeHint}
+        kind="signedDecimal"
+        unit={formatPriceUnit(currency)}
+      />
       <Column gap="xs">
         <EqualColumns>
-          <TextField {...field} name="readyBy" label={t('strategy.readyBy')} kind="time" icon="alarm-outline" placeholder={t('strategy.timePlaceholder')} />
-          <TextField {...field} name="targetKwh" label={t('strategy.target')} kind="decimal" unit="kWh" />
+          <TextField
+            {...field}
+            name="readyBy"
+            label={t('strategy.readyBy')}
+            kind="time"
+            icon="alarm-outline"
+            placeholder={t('strategy.timePlaceholder')}
+          />
+          <TextField
+            {...field}
+            name="targetKwh"
+            label={t('strategy.target')}
+            kind="decimal"
+            unit="kWh"
+          />
         </EqualColumns>
-        <Text variant="caption" tone="neutral">{t('strategy.readyByHint')}</Text>
+        <Text variant="caption" tone="neutral">
+          {t('strategy.readyByHint')}
+        </Text>
       </Column>
     </>
   );
@@ -43,15 +70,43 @@ const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export function SolarFields(field: ModeFieldsProps) {
   const { t } = useTranslation();
   const azimuth = readNumber(useWatch({ control: field.control, name: 'pvAzimuth' }));
-  const compassPoint = azimuth === undefined ? undefined : COMPASS_POINTS[Math.round(azimuth / 45) % 8];
+  const compassPoint =
+    azimuth === undefined ? undefined : COMPASS_POINTS[Math.round(azimuth / 45) % 8];
   return (
     <>
-      <TextField {...field} name="pvKwp" label={t('strategy.panelPower')} kind="decimal" unit="kWp" />
+      <TextField
+        {...field}
+        name="pvKwp"
+        label={t('strategy.panelPower')}
+        kind="decimal"
+        unit="kWp"
+      />
       <EqualColumns>
-        <TextField {...field} name="pvTilt" label={t('strategy.tilt')} hint={t('strategy.tiltHint')} kind="integer" unit="°" />
-        <TextField {...field} name="pvAzimuth" label={t('strategy.azimuth')} hint={compassPoint && t(`strategy.compass.${compassPoint}`)} kind="integer" unit="°" />
+        <TextField
+          {...field}
+          name="pvTilt"
+          label={t('strategy.tilt')}
+          hint={t('strategy.tiltHint')}
+          kind="integer"
+          unit="°"
+        />
+        <TextField
+          {...field}
+          name="pvAzimuth"
+          label={t('strategy.azimuth')}
+          hint={compassPoint && t(`strategy.compass.${compassPoint}`)}
+          kind="integer"
+          unit="°"
+        />
       </EqualColumns>
-      <TextField {...field} name="minGridKw" label={t('strategy.minGridPower')} hint={t('strategy.minGridPowerHint')} kind="decimal" unit="kW" />
+      <TextField
+        {...field}
+        name="minGridKw"
+        label={t('strategy.minGridPower')}
+        hint={t('strategy.minGridPowerHint')}
+        kind="decimal"
+        unit="kW"
+      />
     </>
   );
 }
@@ -60,8 +115,20 @@ export function ScheduleFields(field: ModeFieldsProps) {
   const { t } = useTranslation();
   return (
     <EqualColumns>
-      <TextField {...field} name="scheduleStart" label={t('strategy.from')} kind="time" icon="play-outline" />
-      <TextField {...field} name="scheduleEnd" label={t('strategy.until')} kind="time" icon="stop-outline" />
+      <TextField
+        {...field}
+        name="scheduleStart"
+        label={t('strategy.from')}
+        kind="time"
+        icon="play-outline"
+      />
+      <TextField
+        {...field}
+        name="scheduleEnd"
+        label={t('strategy.until')}
+        kind="time"
+        icon="stop-outline"
+      />
     </EqualColumns>
   );
 }

@@ -1,4 +1,10 @@
-import { CoordinatesInput, StrategyInput, type Location, type Mode, type Strategy } from '@lowtide/contract';
+import {
+  CoordinatesInput,
+  StrategyInput,
+  type Location,
+  type Mode,
+  type Strategy,
+} from '@lowtide/contract';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useNumberFormatters } from '@/hooks/use-formatters';

@@ -13,21 +13,42 @@ export function PriceBanner() {
     <View aria-hidden style={styles.banner}>
       <Row gap="xs" align="flex-end" style={styles.bars}>
         {BAR_HEIGHTS.map((height, index) => (
-          <View key={index} style={[styles.bar, { height: `${height}%` }, height <= MAX_HIGHLIGHTED_HEIGHT && styles.highlightedBar]} />
+          <View
+            key={index}
+            style={[
+              styles.bar,
+              { height: `${height}%` },
+              height <= MAX_HIGHLIGHTED_HEIGHT && styles.highlightedBar,
+            ]}
+          />
         ))}
       </Row>
-      <View style={styles.bolt}><Icon name="flash" size={40} color={brandColors.mint} /></View>
+      <View style={styles.bolt}>
+        <Icon name="flash" size={40} color={brandColors.mint} />
+      </View>
       <Row>
-        <Text variant="caption" grow style={styles.label}>{t('welcome.plugIn')}</Text>
-        <Text variant="tag" style={styles.highlightedLabel}>{t('welcome.charge')}</Text>
-        <Text variant="caption" align="right" grow style={styles.label}>{t('welcome.drive')}</Text>
+        <Text variant="caption" grow style={styles.label}>
+          {t('welcome.plugIn')}
+        </Text>
+        <Text variant="tag" style={styles.highlightedLabel}>
+          {t('welcome.charge')}
+        </Text>
+        <Text variant="caption" align="right" grow style={styles.label}>
+          {t('welcome.drive')}
+        </Text>
       </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl, borderRadius: radii.sheet, backgroundColor: brandColors.deep },
+  banner: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: brandColors.deep,
+  },
   bars: { height: 132 },
   bar: { flex: 1, borderRadius: spacing.xs, backgroundColor: brandColors.dim },
   highlightedBar: { backgroundColor: brandColors.emerald },

@@ -1,5 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EqualColumns, IconButton, IconTile, Logo, Row, Screen, ScreenBody, Sheet, Text, useSheet } from '@/components';
+import {
+  Button,
+  Column,
+  EqualColumns,
+  IconButton,
+  IconTile,
+  Logo,
+  Row,
+  Screen,
+  ScreenBody,
+  Sheet,
+  Text,
+  useSheet,
+} from '@/components';
 import { PreferenceControls } from '@/components/domain/PreferenceControls';
 import type { ScreenProps } from '@/navigation/routes';
 import { PriceBanner } from './PriceBanner';
@@ -19,26 +32,42 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         footer={
           <>
             <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
-            <Button label={t('auth.signIn')} variant="tinted" onPress={() => navigation.navigate('SignIn')} />
+            <Button
+              label={t('auth.signIn')}
+              variant="tinted"
+              onPress={() => navigation.navigate('SignIn')}
+            />
           </>
         }
       >
         <Row gap="md">
           <Logo size={36} />
-          <Text variant="heading" grow>{t('common.appName')}</Text>
-          <IconButton icon="settings-outline" label={t('more.preferences')} onPress={preferencesSheet.open} />
+          <Text variant="heading" grow>
+            {t('common.appName')}
+          </Text>
+          <IconButton
+            icon="settings-outline"
+            label={t('more.preferences')}
+            onPress={preferencesSheet.open}
+          />
         </Row>
         <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
           <Column gap="sm">
-            <Text role="heading" variant="headline" align="center">{t('welcome.headline')}</Text>
-            <Text variant="lead" tone="neutral" align="center">{t('welcome.text')}</Text>
+            <Text role="heading" variant="headline" align="center">
+              {t('welcome.headline')}
+            </Text>
+            <Text variant="lead" tone="neutral" align="center">
+              {t('welcome.text')}
+            </Text>
           </Column>
           <PriceBanner />
           <EqualColumns>
             {FEATURES.map(({ key, icon, tone }) => (
               <Column key={key} gap="sm" align="center">
                 <IconTile name={icon} tone={tone} size={52} />
-                <Text variant="tag" tone="neutral" align="center">{t(`welcome.${key}`)}</Text>
+                <Text variant="tag" tone="neutral" align="center">
+                  {t(`welcome.${key}`)}
+                </Text>
               </Column>
             ))}
           </EqualColumns>

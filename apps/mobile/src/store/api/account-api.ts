@@ -13,9 +13,11 @@ export const accountApi = baseApi.injectEndpoints({
       invalidatesTags: ['Account', 'Alerts'],
       // Optimistic, because a native switch springs back unless its value changes at once.
       async onQueryStarted({ notifications }, { dispatch, queryFulfilled }) {
-        const patch = dispatch(accountApi.util.updateQueryData('getUser', undefined, (user) => {
-          Object.assign(user.notifications, notifications);
-        }));
+        const patch = dispatch(
+          accountApi.util.updateQueryData('getUser', undefined, (user) => {
+            Object.assign(user.notifications, notifications);
+          }),
+        );
         await queryFulfilled.catch(patch.undo);
       },
     }),
@@ -36,4 +38,10 @@ export const accountApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetUserQuery, useUpdateUserMutation, useSetPasswordMutation, useProveEmailMutation, useDeleteAccountMutation } = accountApi;
+export const {
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useSetPasswordMutation,
+  useProveEmailMutation,
+  useDeleteAccountMutation,
+} = accountApi;

@@ -1,4 +1,10 @@
-import type { CodeRequestInput, CodeSignInInput, SignedIn, SignInInput, SignUpInput } from '@lowtide/contract';
+import type {
+  CodeRequestInput,
+  CodeSignInInput,
+  SignedIn,
+  SignInInput,
+  SignUpInput,
+} from '@lowtide/contract';
 import type { z } from 'zod';
 import type { AppThunk } from '..';
 import { signedOut } from '../auth-slice';
@@ -21,10 +27,17 @@ const authApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useSignUpMutation, useSignInMutation, useRequestCodeMutation, useVerifyCodeMutation } = authApi;
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+} = authApi;
 
 /** Does not wait for the server, so that signing out works offline. An unrevoked token expires. */
-export const signOut = (): AppThunk => (dispatch, getState, { backend }) => {
-  void backend.sendRequest({ method: 'POST', url: '/auth/sign-out' }, getState().auth.token);
-  dispatch(signedOut());
-};
+export const signOut =
+  (): AppThunk =>
+  (dispatch, getState, { backend }) => {
+    void backend.sendRequest({ method: 'POST', url: '/auth/sign-out' }, getState().auth.token);
+    dispatch(signedOut());
+  };

@@ -5,9 +5,19 @@ import type { Adapters, ApiError, ApiRequest } from '@/services/adapters';
 import { signedOut, type AuthState } from '../auth-slice';
 
 /** `Location` covers everything that the `location:update` event may have changed. */
-export const TAG_TYPES = ['Account', 'Alerts', 'Location', 'Chargers', 'Command', 'Sessions', 'MonthTotals', 'Session'] as const;
+export const TAG_TYPES = [
+  'Account',
+  'Alerts',
+  'Location',
+  'Chargers',
+  'Command',
+  'Sessions',
+  'MonthTotals',
+  'Session',
+] as const;
 
-export const getLocationTags = (locationId: string) => [{ type: 'Location', id: locationId }] as const;
+export const getLocationTags = (locationId: string) =>
+  [{ type: 'Location', id: locationId }] as const;
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
   const getToken = () => (api.getState() as { auth: AuthState }).auth.token;

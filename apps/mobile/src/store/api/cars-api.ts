@@ -4,7 +4,13 @@ import { baseApi, getLocationTags } from './base-api';
 
 type CarFields = z.output<typeof CarInput>;
 
-export const { useGetOwnCarsQuery, useGetLocationCarsQuery, useCreateCarMutation, useUpdateCarMutation, useDeleteCarMutation } = baseApi.injectEndpoints({
+export const {
+  useGetOwnCarsQuery,
+  useGetLocationCarsQuery,
+  useCreateCarMutation,
+  useUpdateCarMutation,
+  useDeleteCarMutation,
+} = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getOwnCars: build.query<Car[], void>({
       query: () => ({ url: '/cars' }),

@@ -1,4 +1,11 @@
-import type { ChargeCommand, Charger, ChargerInput, Connector, DriverAction, LivePayloads } from '@lowtide/contract';
+import type {
+  ChargeCommand,
+  Charger,
+  ChargerInput,
+  Connector,
+  DriverAction,
+  LivePayloads,
+} from '@lowtide/contract';
 import type { z } from 'zod';
 import { baseApi, getLocationTags } from './base-api';
 
@@ -11,7 +18,8 @@ export const chargersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getChargers: build.query<ChargerSummary[], string>({
       query: (locationId) => ({ url: `/locations/${locationId}/chargers` }),
-      transformResponse: (chargers: Charger[]) => chargers.map(({ ocppId, password, ...summary }) => summary),
+      transformResponse: (chargers: Charger[]) =>
+        chargers.map(({ ocppId, password, ...summary }) => summary),
       providesTags: (_result, _error, id) => [{ type: 'Chargers', id }, ...getLocationTags(id)],
     }),
     getCharger: build.query<Charger, string>({
@@ -20,7 +28,11 @@ export const chargersApi = baseApi.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     createCharger: build.mutation<Charger, { locationId: string } & ChargerFields>({
-      query: ({ locationId, ...data }) => ({ method: 'POST', url: `/locations/${locationId}/chargers`, data }),
+      query: ({ locationId, ...data }) => ({
+        method: 'POST',
+        url: `/locations/${locationId}/chargers`,
+        data,
+      }),
       invalidatesTags: ['Chargers'],
     }),
     updateCharger: build.mutation<Charger, { id: string } & ChargerFields>({
@@ -36,11 +48,19 @@ export const chargersApi = baseApi.injectEndpoints({
       invalidatesTags: (_result, _error, { locationId }) => getLocationTags(locationId),
     }),
     assignCar: build.mutation<Connector, { connectorId: string; carId: string | null }>({
-      query: ({ connectorId, ...data }) => ({ method: 'PATCH', url: `/connectors/${connectorId}`, data }),
+      query: ({ connectorId, ...data }) => ({
+        method: 'PATCH',
+        url: `/connectors/${connectorId}`,
+        data,
+      }),
       invalidatesTags: ['Chargers'],
     }),
     sendCommand: build.mutation<ChargeCommand, { connectorId: string; kind: DriverAction }>({
-      query: ({ connectorId, ...data }) => ({ method: 'POST', url: `/connectors/${connectorId}/commands`, data }),
+      query: ({ connectorId, ...data }) => ({
+        method: 'POST',
+        url: `/connectors/${connectorId}/commands`,
+        data,
+      }),
     }),
     getCommand: build.query<ChargeCommand, string>({
       query: (id) => ({ url: `/commands/${id}` }),

@@ -16,7 +16,12 @@ const locationsApi = baseApi.injectEndpoints({
       async onQueryStarted(_fields, { dispatch, queryFulfilled }) {
         const { data: created } = await queryFulfilled.catch(() => ({ data: null }));
         if (!created) return;
-        dispatch(locationsApi.util.updateQueryData('getLocations', undefined, (locations) => [...locations.filter(({ id }) => id !== created.id), created]));
+        dispatch(
+          locationsApi.util.updateQueryData('getLocations', undefined, (locations) => [
+            ...locations.filter(({ id }) => id !== created.id),
+            created,
+          ]),
+        );
         dispatch(locationSelected(created.id));
       },
     }),
@@ -35,4 +40,10 @@ const locationsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetLocationsQuery, useCreateLocationMutation, useUpdateLocationMutation, useDeleteLocationMutation, useLeaveLocationMutation } = locationsApi;
+export const {
+  useGetLocationsQuery,
+  useCreateLocationMutation,
+  useUpdateLocationMutation,
+  useDeleteLocationMutation,
+  useLeaveLocationMutation,
+} = locationsApi;

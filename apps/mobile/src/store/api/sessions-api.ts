@@ -10,7 +10,11 @@ export interface SessionFilterArgs {
 export const sessionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** `month` starts the list at the end of that month. */
-    getSessions: build.infiniteQuery<SessionPage, SessionFilterArgs & { month?: string }, string | null>({
+    getSessions: build.infiniteQuery<
+      SessionPage,
+      SessionFilterArgs & { month?: string },
+      string | null
+    >({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       query: ({ queryArg: { locationId, ...filter }, pageParam }) => ({
         url: `/locations/${locationId}/sessions`,
@@ -19,7 +23,10 @@ export const sessionsApi = baseApi.injectEndpoints({
       providesTags: (_result, _error, { locationId }) => [{ type: 'Sessions', id: locationId }],
     }),
     getMonthTotals: build.query<MonthTotal[], SessionFilterArgs>({
-      query: ({ locationId, ...params }) => ({ url: `/locations/${locationId}/sessions/months`, params }),
+      query: ({ locationId, ...params }) => ({
+        url: `/locations/${locationId}/sessions/months`,
+        params,
+      }),
       providesTags: (_result, _error, { locationId }) => [{ type: 'MonthTotals', id: locationId }],
     }),
     getSession: build.query<SessionDetail, string>({
@@ -33,13 +40,26 @@ export const sessionsApi = baseApi.injectEndpoints({
     shareMonthCsv: build.mutation<null, SessionFilterArgs & { month: string; language: Language }>({
       async queryFn({ locationId, ...params }, { extra }, _options, sendRequest) {
         // Decoding the reply as text would strip the byte order mark that spreadsheets need.
-        const result = await sendRequest({ url: `/locations/${locationId}/sessions/export`, params, responseType: 'arraybuffer' });
+        const result = await sendRequest({
+          url: `/locations/${locationId}/sessions/export`,
+          params,
+          responseType: 'arraybuffer',
+        });
         if (result.error) return { error: result.error };
-        await (extra as Adapters).shareCsvFile(`lowtide-${params.month}.csv`, result.data as ArrayBuffer);
+        await (extra as Adapters).shareCsvFile(
+          `lowtide-${params.month}.csv`,
+          result.data as ArrayBuffer,
+        );
         return { data: null };
       },
     }),
   }),
 });
 
-export const { useGetSessionsInfiniteQuery, useGetMonthTotalsQuery, useGetSessionQuery, useCorrectSessionCarMutation, useShareMonthCsvMutation } = sessionsApi;
+export const {
+  useGetSessionsInfiniteQuery,
+  useGetMonthTotalsQuery,
+  useGetSessionQuery,
+  useCorrectSessionCarMutation,
+  useShareMonthCsvMutation,
+} = sessionsApi;

@@ -23,11 +23,20 @@ export function VinLookup({ vin, onSelect }: { vin: string; onSelect: (model: Ca
 
   return (
     <>
-      <Button variant="tinted" icon="car-sport-outline" label={t('car.chooseModel', { make })} onPress={sheet.open} />
+      <Button
+        variant="tinted"
+        icon="car-sport-outline"
+        label={t('car.chooseModel', { make })}
+        onPress={sheet.open}
+      />
       <PickerSheet
         sheet={sheet}
         title={make}
-        options={models.map(({ model, batteryKwh, maxChargeKw }) => ({ value: model, label: model, description: `${formatKwh(batteryKwh)} · ${formatKw(maxChargeKw)}` }))}
+        options={models.map(({ model, batteryKwh, maxChargeKw }) => ({
+          value: model,
+          label: model,
+          description: `${formatKwh(batteryKwh)} · ${formatKw(maxChargeKw)}`,
+        }))}
         value=""
         onSelect={selectModel}
       />

@@ -6,7 +6,12 @@ import { ChargerFields } from '@/components/domain/ChargerFields';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { isPaired, useCreateChargerMutation, useGetChargersQuery, useUpdateChargerMutation } from '@/store/api/chargers-api';
+import {
+  isPaired,
+  useCreateChargerMutation,
+  useGetChargersQuery,
+  useUpdateChargerMutation,
+} from '@/store/api/chargers-api';
 import { useCreateLocationMutation } from '@/store/api/locations-api';
 import { useMarketOptions } from '../location/use-market-options';
 import { Pairing } from './Pairing';
@@ -35,13 +40,24 @@ function PriceAreaForm() {
     <ScreenBody footer={<SubmitButton form={form} label={t('common.continue')} />}>
       <Intro title={t('pairing.areaHeadline')} text={t('pairing.areaText')} />
       <Card>
-        <SelectField control={form.control} name="priceArea" label={t('location.priceArea')} options={listAreaOptions()} />
+        <SelectField
+          control={form.control}
+          name="priceArea"
+          label={t('location.priceArea')}
+          options={listAreaOptions()}
+        />
       </Card>
     </ScreenBody>
   );
 }
 
-function ChargerForm({ location, onSaved }: { location: Location; onSaved: (charger: Charger) => void }) {
+function ChargerForm({
+  location,
+  onSaved,
+}: {
+  location: Location;
+  onSaved: (charger: Charger) => void;
+}) {
   const { t } = useTranslation();
   const { formatInput } = useNumberFormatters();
   const [createCharger] = useCreateChargerMutation();
@@ -50,9 +66,17 @@ function ChargerForm({ location, onSaved }: { location: Location; onSaved: (char
 
   const form = useSchemaForm({
     schema: ChargerInput,
-    defaultValues: { name: unpaired?.name ?? t('charger.defaultName'), maxKw: formatInput(unpaired?.maxKw ?? DEFAULT_MAX_KW) },
+    defaultValues: {
+      name: unpaired?.name ?? t('charger.defaultName'),
+      maxKw: formatInput(unpaired?.maxKw ?? DEFAULT_MAX_KW),
+    },
     onSubmit: (fields) =>
-      (unpaired ? updateCharger({ id: unpaired.id, ...fields }) : createCharger({ locationId: location.id, ...fields })).unwrap().then(onSaved),
+      (unpaired
+        ? updateCharger({ id: unpaired.id, ...fields })
+        : createCharger({ locationId: location.id, ...fields })
+      )
+        .unwrap()
+        .then(onSaved),
   });
   return (
     <ScreenBody footer={<SubmitButton form={form} label={t('common.continue')} />}>

@@ -2,7 +2,17 @@ import type { Charger } from '@lowtide/contract';
 import { MINUTE, SECOND } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Button, Card, CardTitle, Column, Intro, Row, ScreenBody, Section, Text } from '@/components';
+import {
+  Button,
+  Card,
+  CardTitle,
+  Column,
+  Intro,
+  Row,
+  ScreenBody,
+  Section,
+  Text,
+} from '@/components';
 import { ChargerCredentials } from '@/components/domain/ChargerCredentials';
 import { ConnectorList } from '@/components/domain/ConnectorList';
 import { useCountdown } from '@/hooks/use-countdown';
@@ -13,29 +23,50 @@ const PAIRING_TIMEOUT_MS = 5 * MINUTE;
 const POLL_INTERVAL_MS = 3 * SECOND;
 const TROUBLESHOOTING_KEYS = ['network', 'protocol', 'spelling', 'restart'] as const;
 
-export function Pairing({ initialCharger, onDone }: { initialCharger: Charger; onDone: () => void }) {
+export function Pairing({
+  initialCharger,
+  onDone,
+}: {
+  initialCharger: Charger;
+  onDone: () => void;
+}) {
   const { t } = useTranslation();
   const { remainingSeconds, restartCountdown } = useCountdown(PAIRING_TIMEOUT_MS);
   const isTimedOut = remainingSeconds === 0;
-  const { data: charger = initialCharger } = useGetChargerQuery(initialCharger.id, { pollingInterval: isTimedOut ? 0 : POLL_INTERVAL_MS });
+  const { data: charger = initialCharger } = useGetChargerQuery(initialCharger.id, {
+    pollingInterval: isTimedOut ? 0 : POLL_INTERVAL_MS,
+  });
 
   if (isPaired(charger) && charger.connectors.length > 0) {
     return (
       <ScreenBody footer={<Button label={t('common.continue')} onPress={onDone} />}>
-        <Intro title={t('pairing.foundHeadline')} text={t('pairing.foundText', { count: charger.connectors.length })} />
+        <Intro
+          title={t('pairing.foundHeadline')}
+          text={t('pairing.foundText', { count: charger.connectors.length })}
+        />
         <ConnectorList charger={charger} />
       </ScreenBody>
     );
   }
 
   return (
-    <ScreenBody footer={isTimedOut ? <Button icon="refresh" label={t('common.retry')} onPress={restartCountdown} /> : <WaitingCard remainingSeconds={remainingSeconds} />}>
+    <ScreenBody
+      footer={
+        isTimedOut ? (
+          <Button icon="refresh" label={t('common.retry')} onPress={restartCountdown} />
+        ) : (
+          <WaitingCard remainingSeconds={remainingSeconds} />
+        )
+      }
+    >
       {isTimedOut ? (
         <Card tone="amber" gap="sm">
           <CardTitle title={t('pairing.timeoutTitle')} />
           {TROUBLESHOOTING_KEYS.map((key, index) => (
             <Row key={key} align="flex-start">
-              <Text variant="label" tone="amber">{index + 1}.</Text>
+              <Text variant="label" tone="amber">
+                {index + 1}.
+              </Text>
               <Text grow>{t(`pairing.troubleshooting.${key}`)}</Text>
             </Row>
           ))}
@@ -46,7 +77,9 @@ export function Pairing({ initialCharger, onDone }: { initialCharger: Charger; o
       <Section>
         <ChargerCredentials charger={charger} />
       </Section>
-      <Text variant="caption" tone="neutral">{t('charger.secretHint')}</Text>
+      <Text variant="caption" tone="neutral">
+        {t('charger.secretHint')}
+      </Text>
     </ScreenBody>
   );
 }
@@ -60,8 +93,12 @@ function WaitingCard({ remainingSeconds }: { remainingSeconds: number }) {
       <Row gap="md">
         <ActivityIndicator aria-hidden color={blue.strong} />
         <Column grow>
-          <Text variant="label" tone="blue">{t('pairing.waiting')}</Text>
-          <Text variant="caption" tone="neutral">{t('pairing.timeLeft', { time })}</Text>
+          <Text variant="label" tone="blue">
+            {t('pairing.waiting')}
+          </Text>
+          <Text variant="caption" tone="neutral">
+            {t('pairing.timeLeft', { time })}
+          </Text>
         </Column>
       </Row>
     </Card>

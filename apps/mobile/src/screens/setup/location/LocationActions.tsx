@@ -7,7 +7,10 @@ import { useUpdateUserMutation } from '@/store/api/account-api';
 import { useDeleteLocationMutation } from '@/store/api/locations-api';
 import { useIsOffline } from '@/store/hooks';
 
-export function LocationActions({ location, onRemoved }: LocationProps & { onRemoved: () => void }) {
+export function LocationActions({
+  location,
+  onRemoved,
+}: LocationProps & { onRemoved: () => void }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFavourite = useFavouriteLocation()?.id === location.id;
@@ -18,7 +21,14 @@ export function LocationActions({ location, onRemoved }: LocationProps & { onRem
     <>
       <ErrorNotice error={error} />
       {!isFavourite && (
-        <Button variant="tinted" icon="star-outline" label={t('location.makeFavourite')} isLoading={isLoading} disabled={isOffline} onPress={() => void updateUser({ favouriteLocationId: location.id })} />
+        <Button
+          variant="tinted"
+          icon="star-outline"
+          label={t('location.makeFavourite')}
+          isLoading={isLoading}
+          disabled={isOffline}
+          onPress={() => void updateUser({ favouriteLocationId: location.id })}
+        />
       )}
       {location.role === 'owner' ? (
         <ConfirmButton

@@ -1,7 +1,18 @@
 import { findPriceArea, LocationInput, type Location } from '@lowtide/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, CardTitle, EqualColumns, Intro, Notice, ScreenBody, SelectField, SubmitButton, Text, TextField } from '@/components';
+import {
+  Card,
+  CardTitle,
+  EqualColumns,
+  Intro,
+  Notice,
+  ScreenBody,
+  SelectField,
+  SubmitButton,
+  Text,
+  TextField,
+} from '@/components';
 import { CoordinatesFields } from '@/components/domain/CoordinatesFields';
 import { FuseFields } from '@/components/domain/FuseFields';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
@@ -33,7 +44,10 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
       lat: formatInput(location?.lat),
       lon: formatInput(location?.lon),
     },
-    onSubmit: (fields) => (location ? updateLocation({ id: location.id, ...fields }) : createLocation(fields)).unwrap().then(onDone),
+    onSubmit: (fields) =>
+      (location ? updateLocation({ id: location.id, ...fields }) : createLocation(fields))
+        .unwrap()
+        .then(onDone),
   });
   const [country, currency] = useWatch({ control: form.control, name: ['country', 'currency'] });
   const field = { control: form.control, readOnly: location?.role === 'member' };
@@ -51,21 +65,58 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
   }
 
   return (
-    <ScreenBody footer={!field.readOnly && <SubmitButton form={form} label={t(location ? 'common.save' : 'common.continue')} />}>
-      {location ? <OwnerOnlyNotice location={location} /> : <Intro title={t('location.headline')} text={t('location.intro')} />}
+    <ScreenBody
+      footer={
+        !field.readOnly && (
+          <SubmitButton form={form} label={t(location ? 'common.save' : 'common.continue')} />
+        )
+      }
+    >
+      {location ? (
+        <OwnerOnlyNotice location={location} />
+      ) : (
+        <Intro title={t('location.headline')} text={t('location.intro')} />
+      )}
       <Card>
         <TextField {...field} name="name" label={t('location.name')} />
-        <SelectField {...field} name="country" label={t('location.country')} options={market.countryOptions} onSelect={selectCountry} />
-        <SelectField {...field} name="priceArea" label={t('location.priceArea')} options={market.listAreaOptions(country)} onSelect={selectArea} />
+        <SelectField
+          {...field}
+          name="country"
+          label={t('location.country')}
+          options={market.countryOptions}
+          onSelect={selectCountry}
+        />
+        <SelectField
+          {...field}
+          name="priceArea"
+          label={t('location.priceArea')}
+          options={market.listAreaOptions(country)}
+          onSelect={selectArea}
+        />
         <EqualColumns>
-          <TextField {...field} name="gridFeePerKwh" label={t('location.gridFee')} kind="decimal" unit={formatPriceUnit(currency)} />
-          <SelectField {...field} name="currency" label={t('location.currency')} options={market.currencyOptions} />
+          <TextField
+            {...field}
+            name="gridFeePerKwh"
+            label={t('location.gridFee')}
+            kind="decimal"
+            unit={formatPriceUnit(currency)}
+          />
+          <SelectField
+            {...field}
+            name="currency"
+            label={t('location.currency')}
+            options={market.currencyOptions}
+          />
         </EqualColumns>
-        <Text variant="caption" tone="neutral">{t('location.gridFeeHint')}</Text>
-        {location && currency !== location.currency && <Notice tone="amber" text={t('location.currencyChanged', { currency })} />}
+        <Text variant="caption" tone="neutral">
+          {t('location.gridFeeHint')}
+        </Text>
+        {location && currency !== location.currency && (
+          <Notice tone="amber" text={t('location.currencyChanged', { currency })} />
+        )}
       </Card>
       <Card>
-<FuseFields {...field} />
+        <FuseFields {...field} />
       </Card>
       <Card>
         <CardTitle title={t('coordinates.title')} />

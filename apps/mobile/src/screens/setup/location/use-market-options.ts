@@ -17,7 +17,11 @@ export function useMarketOptions() {
   function toAreaOption(area: PriceArea) {
     const countryNames = listCountries(area).map(getCountryName).join(', ');
     const region = t(`regions.${area.code}`, { defaultValue: '' });
-    return { value: area.code, label: `${region || countryNames} (${area.code})`, description: region && countryNames };
+    return {
+      value: area.code,
+      label: `${region || countryNames} (${area.code})`,
+      description: region && countryNames,
+    };
   }
 
   return {
@@ -26,7 +30,9 @@ export function useMarketOptions() {
       .sort((a, b) => a.label.localeCompare(b.label, i18n.language)),
     currencyOptions: currencies.map((currency) => ({ value: currency, label: currency })),
     /** All areas if `country` is empty. */
-    listAreaOptions: (country = '') => areas.filter((area) => !country || listCountries(area).includes(country)).map(toAreaOption),
-    getDefaultCurrency: (areaCode: string) => currencies.find((currency) => currency === findPriceArea(areaCode)?.currency) ?? 'EUR',
+    listAreaOptions: (country = '') =>
+      areas.filter((area) => !country || listCountries(area).includes(country)).map(toAreaOption),
+    getDefaultCurrency: (areaCode: string) =>
+      currencies.find((currency) => currency === findPriceArea(areaCode)?.currency) ?? 'EUR',
   };
 }
