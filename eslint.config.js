@@ -54,6 +54,10 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // react-native-svg deprecates `x` and `y` as transforms, which also flags a Rect's position.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
+      // Zod's documented way to fail a transform is to return `z.NEVER`.
+      '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },

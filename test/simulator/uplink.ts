@@ -1,4 +1,4 @@
-import { NOREPLY, RPCClient, type IHandlersOption } from 'ocpp-rpc';
+import ocppRpc, { RPCClient, type IHandlersOption } from 'ocpp-rpc';
 
 type ClientOptions = ConstructorParameters<typeof RPCClient>[0];
 
@@ -38,7 +38,7 @@ export class Uplink {
     };
     const client = new RPCClient(options as ClientOptions);
     client.handle(({ method = '', params }: IHandlersOption) =>
-      Promise.resolve(this.answer(method, params as never) ?? (NOREPLY as unknown as object)),
+      Promise.resolve(this.answer(method, params as never) ?? (ocppRpc.NOREPLY as unknown as object)),
     );
     await client.connect();
     this.client = client;

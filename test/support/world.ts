@@ -15,7 +15,7 @@ export const at = (time: string) => Date.parse(/Z|\+/.test(time) ? time : `${tim
 
 export async function createWorld({
   start = '2027-01-12T18:10',
-  prices = (_at: number) => 100,
+  prices = (() => 100) as (at: number) => number | null,
   push = undefined as any,
 } = {}) {
   let time = at(start);

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from './hooks';
 const { invalidateTags } = baseApi.util;
 
 /** Keeps the identity of unchanged values, so that a meter reading does not redraw the plan. */
-function assignChanges<Value extends object>(draft: Value, update: Value) {
+function assignChanges(draft: object, update: object) {
   Object.assign(draft, copyWithStructuralSharing(original(draft), update));
 }
 

@@ -20,7 +20,7 @@ import { Refusal } from '../http/refusal';
 import { watchArea } from '../prices/polls';
 import { offeredCurrencies } from '../prices/store';
 import { deleteLocation } from './deletion';
-import { coordinatesOf, loadLocation } from './locations';
+import { convertPriceLimit, coordinatesOf, loadLocation } from './locations';
 
 const locationView = (location: LocationRow, role: Role): Location => ({
   ...location,
@@ -121,11 +121,16 @@ export function locationRoutes(api: Api, context: RouteContext) {
       // The currency does not follow a new area, since the fee and the limit are stated in it.
       const moved = priceArea === before.priceArea ? {} : { country, timeZone };
 
-      const changed = await editLocation(context, id, async (inside) => {
+      const changed = await editLocation(context, id, async (inside, current) => {
+        const strategy = await convertPriceLimit(
+          inside,
+          current,
+          body.currency ?? current.currency,
+        );
         const location = theRow(
           await inside.db
             .update(locations)
-            .set({ ...moved, ...body, priceArea })
+            .set({ ...moved, ...body, priceArea, strategy })
             .where(eq(locations.id, id))
             .returning(),
         );

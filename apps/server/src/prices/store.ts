@@ -2,7 +2,7 @@ import type { PricePoint } from '@lowtide/contract';
 import { toIso, toPrice, type Interval, type Price } from '@lowtide/core';
 import { and, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { excluded } from '../db/database';
+import { excluded, theRow } from '../db/database';
 import { exchangeRates, pricePoints } from '../db/schema';
 import type { Rate } from './euro-rates';
 import type { Quote } from './quotes';
@@ -61,6 +61,13 @@ export async function pricesFor(
 export async function offeredCurrencies({ db }: Context): Promise<string[]> {
   const rates = await db.select().from(exchangeRates).orderBy(exchangeRates.currency);
   return ['EUR', ...rates.map(({ currency }) => currency)];
+}
+
+/** Units of `currency` per euro. `currency` must be one of `offeredCurrencies`. */
+export async function getEuroRate({ db }: Context, currency: string): Promise<number> {
+  if (currency === 'EUR') return 1;
+  return theRow(await db.select().from(exchangeRates).where(eq(exchangeRates.currency, currency)))
+    .perEuro;
 }
 
 /** Erases nothing. Tells whether any price is new or corrected. */

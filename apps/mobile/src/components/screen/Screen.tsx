@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ export function Screen({ header, children }: PropsWithChildren<{ header?: ReactN
 
 /** The height at the bottom of the screen that the tab bar or the home indicator covers. */
 export function useBottomInset() {
-  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const isInTab = use(TabBarLayoutContext) !== undefined;
   const insets = useSafeAreaInsets();
   return isInTab ? sizes.tabBarOverlap : insets.bottom + spacing.sm;
 }

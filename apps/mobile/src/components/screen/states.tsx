@@ -48,20 +48,22 @@ export function Skeleton({ heights = [200, 88, 160] }: { heights?: number[] }) {
   );
 }
 
-interface QueryBoundaryProps<Data> {
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+interface QueryResult { currentData?: unknown; error?: unknown; isFetching: boolean; refetch: () => unknown }
+
+interface QueryBoundaryProps<Query extends QueryResult> {
+  query: Query;
   skeletonHeights?: number[];
-  children: (data: Data) => ReactNode;
+  children: (data: NonNullable<Query['currentData']>) => ReactNode;
 }
 
 /** Renders `children` whenever there is data, even if the last refetch failed. */
-export function QueryBoundary<Data>({
+export function QueryBoundary<Query extends QueryResult>({
   query,
   skeletonHeights,
   children,
-}: QueryBoundaryProps<Data>) {
+}: QueryBoundaryProps<Query>) {
   const { t } = useTranslation();
-  if (query.currentData !== undefined) return children(query.currentData);
+  if (query.currentData != null) return children(query.currentData);
   return (
     <ScreenBody>
       {query.error && !query.isFetching ? (

@@ -1,6 +1,6 @@
 /** Sends one charger its commands and its setup, one call at a time and the driver's first. */
 import { RESPONSE_TIMEOUT_MS, SECOND } from '@lowtide/core';
-import { RPCClient, RPCError } from 'ocpp-rpc';
+import ocppRpc, { RPCClient } from 'ocpp-rpc';
 import pLimit from 'p-limit';
 import { findConnector } from '../../chargers/stations';
 import { changeStation, type ChargerRef } from '../../charging/changes';
@@ -11,6 +11,9 @@ import type { CommandRow } from '../../db/schema';
 import { lenient, word } from '../inbound/payloads';
 import { messageFor } from './messages';
 import { setUpCharger, type Ask } from './setup';
+
+// Node cannot detect this CommonJS export as a named one.
+const { RPCError } = ocppRpc;
 
 const Answer = lenient({ status: word });
 

@@ -16,7 +16,7 @@ export function useMarketOptions() {
 
   function toAreaOption(area: PriceArea) {
     const countryNames = listCountries(area).map(getCountryName).join(', ');
-    const region = t(`regions.${area.code}`, { defaultValue: '' });
+    const region: string = t(`regions.${area.code}`, { defaultValue: '' });
     return {
       value: area.code,
       label: `${region || countryNames} (${area.code})`,
