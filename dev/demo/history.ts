@@ -121,7 +121,7 @@ function simulateSession(
     minutesAfter16,
     energyKwh,
     nightCount = 1,
-    strategy = DEMO_STRATEGY,
+    strategy = { ...DEMO_STRATEGY, targetKwh: energyKwh },
     fault,
   } = plugIn;
   const { timeZone } = station.location;

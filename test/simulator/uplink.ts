@@ -38,7 +38,9 @@ export class Uplink {
     };
     const client = new RPCClient(options as ClientOptions);
     client.handle(({ method = '', params }: IHandlersOption) =>
-      Promise.resolve(this.answer(method, params as never) ?? (ocppRpc.NOREPLY as unknown as object)),
+      Promise.resolve(
+        this.answer(method, params as never) ?? (ocppRpc.NOREPLY as unknown as object),
+      ),
     );
     await client.connect();
     this.client = client;

@@ -27,6 +27,7 @@ export interface Palette extends Record<Tone, ToneColors> {
 /** The logo and the welcome banner look the same in both schemes. */
 export const brandColors = {
   emerald: '#10B981',
+  water: '#046C4E',
   mint: '#6EE7B7',
   deep: '#052E24',
   dim: '#1B5344',
@@ -48,7 +49,7 @@ export const palettes: Record<Palette['scheme'], Palette> = {
     neutral: { strong: '#4B5563', vivid: '#BCC4C9', tint: '#EEF1F0', border: '#D1D7D9' },
     green: { strong: '#047857', vivid: '#10B981', tint: '#E1F9EE', border: '#A7EBCD' },
     blue: { strong: '#1D4ED8', vivid: '#3B82F6', tint: '#EAF2FF', border: '#C7DBFD' },
-    amber: { strong: '#92400E', vivid: '#F59E0B', tint: '#FEF5DC', border: '#F8DE9B' },
+    amber: { strong: '#92400E', vivid: '#E58A06', tint: '#FEF5DC', border: '#F8DE9B' },
     red: { strong: '#B91C1C', vivid: '#EF4444', tint: '#FEECEC', border: '#FBCACA' },
   },
   dark: {

@@ -17,7 +17,7 @@ export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps & {
 }
 
 export function IconTile({ name, size = sizes.iconTile, tone = 'green' }: IconProps) {
-  const backgroundColor = useColors()[tone].tint;
+  const { tint: backgroundColor, strong, vivid } = useColors()[tone];
   return (
     <View
       style={{
@@ -29,7 +29,7 @@ export function IconTile({ name, size = sizes.iconTile, tone = 'green' }: IconPr
         justifyContent: 'center',
       }}
     >
-      <Icon name={name} size={size * 0.52} tone={tone} />
+      <Icon name={name} size={size * 0.52} color={tone === 'neutral' ? strong : vivid} />
     </View>
   );
 }

@@ -7,17 +7,14 @@ export function Logo({ size }: { size: number }) {
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
       <Rect width={64} height={64} rx={17} fill={brandColors.emerald} />
       <Path
-        d="M10 30c11 0 9 21 22 21s11-21 22-21"
-        fill="none"
-        stroke={brandColors.white}
-        strokeWidth={5}
-        strokeLinecap="round"
+        d="M0 33c16 0 16 19 32 19s16-19 32-19v14a17 17 0 0 1-17 17H17A17 17 0 0 1 0 47z"
+        fill={brandColors.water}
       />
       <Path
-        d="M35 11 24 28h7l-2 13 11-18h-7z"
+        d="M35.5 11 22 30h8.5l-2 14L42 24h-8.5z"
         fill={brandColors.white}
         stroke={brandColors.white}
-        strokeWidth={1.5}
+        strokeWidth={2}
         strokeLinejoin="round"
       />
     </Svg>

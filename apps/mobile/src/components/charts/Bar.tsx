@@ -1,6 +1,6 @@
 import type { Interval } from '@lowtide/core';
 import { Rect } from 'react-native-svg';
-import type { Scale } from './TimeChart';
+import type { Scale } from './axes';
 
 const MIN_HEIGHT = 1.5;
 

@@ -1,6 +1,6 @@
 /** The axes, grid and touch handling that all charts share. The caller draws the data. */
-import { clamp, HOUR, hoursOf, type Interval } from '@lowtide/core';
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { clamp, type Interval } from '@lowtide/core';
+import { scaleLinear } from 'd3-scale';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -8,8 +8,7 @@ import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { spacing, typography, useColors, type Tone } from '@/theme';
 import { Row } from '../base/layout';
 import { Text } from '../base/Text';
-
-export type Scale = ScaleLinear<number, number>;
+import { createValueAxes, listTimeTicks, type Scale, type TickedScale } from './axes';
 
 export interface ValueAxis {
   /** The axis covers these values and zero. */
@@ -35,22 +34,6 @@ interface TimeChartProps {
 const AXIS_WIDTH = 36;
 const TIME_LABEL_WIDTH = 44;
 const LABEL_HEIGHT = typography.caption.lineHeight;
-const TICK_COUNT = 3;
-
-const createValueScale = (values: number[], height: number) =>
-  scaleLinear([Math.min(0, ...values), Math.max(0.01, ...values)], [height, LABEL_HEIGHT / 2]).nice(
-    TICK_COUNT,
-  );
-
-/** Whole local hours at the shortest interval whose labels do not overlap. */
-function listTimeTicks(span: Interval, maxTickCount: number, getLocalHour: (at: number) => number) {
-  const minStepHours = (span.to - span.from) / HOUR / maxTickCount;
-  const stepHours = [1, 2, 3, 4, 6, 12].find((hours) => hours >= minStepHours) ?? 24;
-  return hoursOf({ from: span.from, to: span.to + 1 })
-    .map(({ from }) => from)
-    .filter((at) => at >= span.from && getLocalHour(at) % stepHours === 0)
-    .filter((_at, index) => index % Math.ceil(minStepHours / stepHours) === 0);
-}
 
 export function TimeChart({
   description,
@@ -67,9 +50,11 @@ export function TimeChart({
   const [width, setWidth] = useState(0);
   const plotRight = width - (rightAxis ? AXIS_WIDTH : spacing.sm);
   const x = scaleLinear([span.from, span.to], [AXIS_WIDTH, plotRight]).clamp(true);
-  const yRight = createValueScale(rightAxis?.values ?? [], height);
-  // With two axes, the left one starts at the right one's zero.
-  const yLeft = createValueScale(leftAxis.values, yRight(0));
+  const { left, right } = createValueAxes(leftAxis.values, rightAxis?.values ?? [], [
+    height,
+    LABEL_HEIGHT / 2,
+  ]);
+  const [yLeft, yRight] = [left.scale, right.scale];
 
   const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
     onTouch(clamp(Math.round(x.invert(nativeEvent.locationX)), span.from, span.to - 1));
@@ -93,7 +78,7 @@ export function TimeChart({
         {width > 0 && (
           <>
             <Svg width={width} height={height + spacing.sm}>
-              {yLeft.ticks(TICK_COUNT).map((tick) => (
+              {left.ticks.map((tick) => (
                 <Line
                   key={tick}
                   x1={AXIS_WIDTH}
@@ -108,8 +93,8 @@ export function TimeChart({
                 <Line x1={x(cursorAt)} x2={x(cursorAt)} y1={0} y2={height} stroke={colors.text} />
               )}
             </Svg>
-            <ValueLabels scale={yLeft} side="left" tone={leftAxis.tone} />
-            {rightAxis && <ValueLabels scale={yRight} side="right" />}
+            <ValueLabels {...left} side="left" tone={leftAxis.tone} />
+            {rightAxis && <ValueLabels {...right} side="right" />}
             <TimeLabels x={x} span={span} timeZone={timeZone} />
           </>
         )}
@@ -126,17 +111,12 @@ export function TimeChart({
 
 function ValueLabels({
   scale,
+  ticks,
   side,
   tone = 'neutral',
-}: {
-  scale: Scale;
-  side: 'left' | 'right';
-  tone?: Tone;
-}) {
+}: TickedScale & { side: 'left' | 'right'; tone?: Tone }) {
   const { formatFixed } = useNumberFormatters();
-  const ticks = scale.ticks(TICK_COUNT);
-  const [firstTick = 0, secondTick = 1] = ticks;
-  const digits = Math.max(0, Math.ceil(-Math.log10(secondTick - firstTick) - 1e-9));
+  const digits = Math.max(...ticks.map((tick) => String(tick).split('.')[1]?.length ?? 0));
   return ticks.map((tick) => (
     <Text
       key={tick}

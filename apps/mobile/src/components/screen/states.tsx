@@ -48,7 +48,12 @@ export function Skeleton({ heights = [200, 88, 160] }: { heights?: number[] }) {
   );
 }
 
-interface QueryResult { currentData?: unknown; error?: unknown; isFetching: boolean; refetch: () => unknown }
+interface QueryResult {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
 
 interface QueryBoundaryProps<Query extends QueryResult> {
   query: Query;

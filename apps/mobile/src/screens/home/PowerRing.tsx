@@ -29,7 +29,7 @@ export function PowerRing({
   const { t } = useTranslation();
   const colors = useColors();
   const { formatFixed, formatKw } = useNumberFormatters();
-  const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 168 : 196;
+  const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 164 : 180;
   const { tone, icon } = CONNECTOR_STATE_STYLES[state];
 
   return (

@@ -5,9 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path, Rect } from 'react-native-svg';
 import { Card, CardTitle, Column, Text } from '@/components';
+import type { Scale } from '@/components/charts/axes';
 import { Bar } from '@/components/charts/Bar';
 import { DASH_PATTERN, Legend } from '@/components/charts/Legend';
-import { TimeChart, type Scale } from '@/components/charts/TimeChart';
+import { TimeChart } from '@/components/charts/TimeChart';
 import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useColors } from '@/theme';
 

@@ -33,7 +33,7 @@ export function SummaryCard({
   const { months, sessions, energyKwh, cost, savings } = sumTotals(totals, currency);
 
   return (
-    <Card gap="sm">
+    <Card>
       <KeyFigure
         label={t('sessions.totalSaved')}
         value={formatMoney(savings, currency)}
