@@ -1,4 +1,4 @@
-/** Fourteen months of sessions, planned and valued by the product's own code. */
+/** Past sessions, planned and valued by the product's own code. */
 import type { ModeSettings } from '@lowtide/contract';
 import {
   atLocalTime,
@@ -25,8 +25,6 @@ export const DEMO_STRATEGY = {
   readyBy: '07:00',
   targetKwh: 40,
 } satisfies ModeSettings;
-
-const HISTORY_DAYS = 425;
 
 interface PlugIn {
   daysAgo: number;
@@ -62,11 +60,11 @@ const SCRIPTED_PLUG_INS: PlugIn[][] = [
   ],
 ];
 
-export async function seedHistory(outside: Context, locationId: string) {
+export async function seedHistory(outside: Context, locationId: string, historyDays: number) {
   await transact(outside, async (context) => {
-    const prices = await seedPrices(context, await loadLocation(context, locationId));
+    const prices = await seedPrices(context, await loadLocation(context, locationId), historyDays);
     for (const connector of connectorsOf(await stationsAt(context, locationId))) {
-      const sessions = listPlugIns(connector.connectorNo).map((plugIn) =>
+      const sessions = listPlugIns(connector.connectorNo, historyDays).map((plugIn) =>
         simulateSession(connector, plugIn, prices),
       );
       const getEnergyWh = ({ trace }: FinishedSession) => Math.round(trace.at(-1)?.energyWh ?? 0);
@@ -79,12 +77,16 @@ export async function seedHistory(outside: Context, locationId: string) {
   });
 }
 
-async function seedPrices(context: Context, location: LocationRow): Promise<Price[]> {
+async function seedPrices(
+  context: Context,
+  location: LocationRow,
+  historyDays: number,
+): Promise<Price[]> {
   const { priceArea, timeZone } = location;
   const now = Date.now();
   // The feed supplies the last two days.
   const span = {
-    from: localMidnight(now, timeZone, -HISTORY_DAYS),
+    from: localMidnight(now, timeZone, -historyDays),
     to: localMidnight(now, timeZone, -2),
   };
   const referenceStart = atLocalTime(now, timeZone, '17:00', -REFERENCE_PLUG_IN.daysAgo);
@@ -97,9 +99,9 @@ async function seedPrices(context: Context, location: LocationRow): Promise<Pric
 }
 
 /** Oldest first. Connector 1 is used about three nights a week, and connector 2 about two. */
-function listPlugIns(connectorNo: number): PlugIn[] {
+function listPlugIns(connectorNo: number, historyDays: number): PlugIn[] {
   const plugIns: PlugIn[] = [];
-  for (let daysAgo = HISTORY_DAYS; daysAgo > SCRIPTED_DAYS; daysAgo--) {
+  for (let daysAgo = historyDays; daysAgo > SCRIPTED_DAYS; daysAgo--) {
     const getRandom = (key: string) => hashToFraction(key, connectorNo, daysAgo);
     if (getRandom('pluggedIn') > (connectorNo === 1 ? 0.42 : 0.25)) continue;
     plugIns.push({

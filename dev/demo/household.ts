@@ -17,7 +17,7 @@ const DEMO_CARS = [
 ];
 
 /** Creates the demo household on the first run, and connects every simulated charger. */
-export async function startDemo(server: DevServer) {
+export async function startDemo(server: DevServer, { historyDays = 425 } = {}) {
   const { db } = server.context;
   const simulated = await db
     .select()
@@ -25,7 +25,7 @@ export async function startDemo(server: DevServer) {
     .where(eq(chargers.model, 'Simulator'))
     .orderBy(chargers.createdAt);
   if ((await db.$count(users, eq(users.email, demoLogins.member.email))) === 0)
-    await seedHousehold(server);
+    await seedHousehold(server, historyDays);
   else await lowerCurrentPrices(server);
 
   for (const [index, { ocppId }] of simulated.entries()) {
@@ -43,7 +43,7 @@ async function lowerCurrentPrices(server: DevServer) {
   }
 }
 
-async function seedHousehold(server: DevServer) {
+async function seedHousehold(server: DevServer, historyDays: number) {
   const owner = await signUp(server.url, demoLogins.owner);
   const member = await apiClient(server.url).post<SignedIn>('/auth/sign-up', demoLogins.member);
   for (const { user } of [owner, member])
@@ -73,5 +73,5 @@ async function seedHousehold(server: DevServer) {
   for (const [index, connector] of connectors.entries()) {
     await owner.patch(`/connectors/${connector.id}`, { carId: cars[index]?.id });
   }
-  await seedHistory(server.context, location.id);
+  await seedHistory(server.context, location.id, historyDays);
 }

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
 import { QueryBoundary, Screen } from '@/components';
 import { AccountScreen } from '@/screens/account/AccountScreen';
@@ -23,11 +23,14 @@ import { useColors } from '@/theme';
 import { Stack } from './routes';
 import { TabNavigator } from './TabNavigator';
 
+const SIGN_IN_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
 export function RootNavigator() {
   const isSignedIn = useAppSelector(({ auth }) => auth.token !== null);
+  const isTokenRejected = useAppSelector(({ auth }) => auth.isTokenRejected);
   if (isSignedIn) return <SignedInNavigator />;
   return (
-    <StackContainer>
+    <StackContainer initialState={isTokenRejected ? SIGN_IN_STATE : undefined}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
@@ -80,7 +83,10 @@ function SignedInNavigator() {
   );
 }
 
-function StackContainer({ children }: PropsWithChildren) {
+function StackContainer({
+  initialState,
+  children,
+}: PropsWithChildren<{ initialState?: InitialState }>) {
   const { scheme, page } = useColors();
   const theme = useMemo(
     () => ({
@@ -91,7 +97,11 @@ function StackContainer({ children }: PropsWithChildren) {
     [scheme, page],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
     </NavigationContainer>
   );

@@ -7,6 +7,8 @@ export type Prompt = 'newPassword' | 'emailProof' | 'setup';
 export interface AuthState {
   isRestored: boolean;
   token: string | null;
+  /** The server ended the sign-in, so the app opens on Sign in instead of Welcome. */
+  isTokenRejected?: boolean;
   prompts: Partial<Record<Prompt, boolean>>;
 }
 
@@ -33,7 +35,11 @@ export const authSlice = createSlice({
         setup: payload.isNewAccount,
       },
     }),
-    signedOut: () => ({ ...initialState, isRestored: true }),
+    signedOut: (_state, { payload }: PayloadAction<{ isTokenRejected: true } | undefined>) => ({
+      ...initialState,
+      ...payload,
+      isRestored: true,
+    }),
     promptClosed(state, { payload }: PayloadAction<Prompt>) {
       state.prompts[payload] = false;
     },

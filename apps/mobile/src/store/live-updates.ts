@@ -110,7 +110,7 @@ const connectLiveUpdates =
   (dispatch, _getState, { backend }) =>
     backend.openLiveConnection(token, {
       onEvent: (event) => dispatch(applyLiveEvent(event)),
-      onUnauthorized: () => dispatch(signedOut()),
+      onUnauthorized: () => dispatch(signedOut({ isTokenRejected: true })),
       onStatusChange(status) {
         dispatch(connectionChanged({ status, at: Date.now() }));
         if (status === 'online') dispatch(invalidateTags([...TAG_TYPES]));

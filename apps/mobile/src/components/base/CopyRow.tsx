@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 
 const CONFIRMATION_MS = 2000;
+const MAX_LARGE_TEXT_LENGTH = 26;
 
 export function CopyRow({ label, value }: { label: string; value: string }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function CopyRow({ label, value }: { label: string; value: string }) {
         <Text variant="caption" tone="neutral">
           {label}
         </Text>
-        <Text variant="action" selectable>
+        <Text variant={value.length > MAX_LARGE_TEXT_LENGTH ? 'label' : 'action'} selectable>
           {value}
         </Text>
       </Column>

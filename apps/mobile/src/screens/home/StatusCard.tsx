@@ -18,6 +18,7 @@ import type { LocationProps } from '@/components/screen/LocationScreen';
 import { usePlanSummary } from '@/hooks/use-plan-summary';
 import { useGetLocationCarsQuery } from '@/store/api/cars-api';
 import { useAssignCarMutation } from '@/store/api/chargers-api';
+import { useGetStrategyQuery } from '@/store/api/strategy-api';
 import { useIsOffline } from '@/store/hooks';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 import { PowerRing } from './PowerRing';
@@ -30,13 +31,14 @@ export function StatusCard({ location, connector }: LocationProps & { connector:
   const carSheet = useSheet();
   const [assignCar, assignment] = useAssignCarMutation();
   const { data: cars = [] } = useGetLocationCarsQuery(location.id);
+  const { data: strategy } = useGetStrategyQuery(location.id);
   const { text, icon, tone } = usePlanSummary(connector.plan, location);
 
   const car = cars.find(({ id }) => id === connector.carId);
   const carLabel = car ? carName(car) : t('car.other');
-  const { outlook } = connector.plan;
   const needsStrategy =
-    location.role === 'owner' && (outlook === 'noMode' || outlook === 'nothingPlanned');
+    location.role === 'owner' &&
+    (strategy?.mode === null || connector.plan.outlook === 'nothingPlanned');
 
   return (
     <Card tone={connector.state === 'charging' ? 'blue' : undefined} padding="md" gap="none">

@@ -61,7 +61,9 @@ export function SummaryCard({
           },
         ]}
       />
-      <MonthBars totals={months} timeZone={location.timeZone} {...selection} />
+      {months.length > 1 && (
+        <MonthBars totals={months} timeZone={location.timeZone} {...selection} />
+      )}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import StepIndicator from 'react-native-step-indicator';
 import { Button, Screen, StackHeader } from '@/components';
 import { promptClosed } from '@/store/auth-slice';
 import { useAppDispatch } from '@/store/hooks';
-import { typography, useColors } from '@/theme';
+import { spacing, typography, useColors } from '@/theme';
 import { CarForm } from './car/CarForm';
 import { ChargerSetup } from './charger/ChargerSetup';
 import { LocationForm } from './location/LocationForm';
@@ -77,6 +77,7 @@ function Progress({ stepIndex }: { stepIndex: number }) {
     <View
       accessible
       role="group"
+      style={{ paddingBottom: spacing.sm }}
       aria-label={t('setup.progress', { step: stepIndex + 1, total: STEPS.length })}
     >
       <StepIndicator

@@ -25,7 +25,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, 
   const result = await (api.extra as Adapters).backend.sendRequest(request, token);
   const isTokenRejected = 'error' in result && result.error.code === 'signedOut';
   // A late reply to the previous account's request must not sign out the current one.
-  if (isTokenRejected && token && token === getToken()) api.dispatch(signedOut());
+  if (isTokenRejected && token && token === getToken())
+    api.dispatch(signedOut({ isTokenRejected }));
   return result;
 };
 
