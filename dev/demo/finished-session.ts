@@ -1,4 +1,11 @@
-import { energyBefore, localMonth, MINUTE, type Interval, type TracePoint } from '@lowtide/core';
+import {
+  energyBefore,
+  localMonth,
+  MINUTE,
+  pairs,
+  type Interval,
+  type TracePoint,
+} from '@lowtide/core';
 import type { StationConnector } from '@lowtide/server/chargers/stations';
 import type { Context } from '@lowtide/server/context';
 import { theRow } from '@lowtide/server/db/database';
@@ -58,7 +65,9 @@ export async function insertFinishedSession(
   );
 
   const sampleTimes = trace.map(({ at }) => at);
-  for (let at = from; at < stoppedAt; at += SAMPLE_INTERVAL_MS) sampleTimes.push(at);
+  for (const [start, end] of pairs(trace).filter(([a, b]) => b.energyWh > a.energyWh)) {
+    for (let at = start.at; at < end.at; at += SAMPLE_INTERVAL_MS) sampleTimes.push(at);
+  }
   await storeSamples(
     context,
     transaction.id,

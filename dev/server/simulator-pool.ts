@@ -2,6 +2,9 @@ import { SECOND } from '@lowtide/core';
 import { systemClock } from '@lowtide/server/clock';
 import { SimulatedCharger, type ChargerOptions } from '../../test/simulator/charger';
 
+const BACKDATED_SAMPLE_SECONDS = 60;
+const LIVE_SAMPLE_SECONDS = 5;
+
 export type SimulatorPool = ReturnType<typeof createSimulatorPool>;
 
 /** Runs simulated chargers in real time. Each reconnects by itself unless it was taken offline. */
@@ -24,7 +27,11 @@ export function createSimulatorPool(serverUrl: string) {
     async addCharger(options: Omit<ChargerOptions, 'now'>, chargingForMs = 0) {
       let clockOffsetMs = chargingForMs;
       const now = () => Math.floor((Date.now() - clockOffsetMs) / SECOND) * SECOND;
-      const charger = new SimulatedCharger({ sampleSeconds: 5, ...options, now });
+      const charger = new SimulatedCharger({
+        ...options,
+        now,
+        sampleSeconds: BACKDATED_SAMPLE_SECONDS,
+      });
       if (chargingForMs > 0) {
         charger.plugIn(1);
         charger.start(1);
@@ -32,6 +39,7 @@ export function createSimulatorPool(serverUrl: string) {
       clockOffsetMs = 0;
       await chargers.get(options.ocppId)?.disconnect();
       await charger.connect(serverUrl);
+      charger.options.sampleSeconds = options.sampleSeconds ?? LIVE_SAMPLE_SECONDS;
       chargers.set(options.ocppId, charger);
       return charger;
     },

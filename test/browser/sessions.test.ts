@@ -8,7 +8,6 @@ test.beforeEach(async ({ app, demo }) => {
 
 test('check 8: a 10 kWh session with cost 1.00 and baseline 1.80 shows savings of 0.80', async ({
   app,
-  page,
 }) => {
   await app.tapButton(/17:40.* 10\skWh/);
   await expect(app.getText('€0.80')).toBeVisible();

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ConnectionStatus } from '@/services/adapters';
+import { accountApi } from './api/account-api';
 
 export interface ConnectionState {
   status: ConnectionStatus;
@@ -21,6 +22,11 @@ export const connectionSlice = createSlice({
       state.syncedAt = payload.at;
     },
   },
+  extraReducers: (builder) =>
+    // The first responses can arrive before the socket has connected.
+    builder.addMatcher(accountApi.endpoints.getUser.matchFulfilled, (state, { meta }) => {
+      state.syncedAt = meta.fulfilledTimeStamp;
+    }),
 });
 
 export const { connectionChanged, eventReceived } = connectionSlice.actions;
