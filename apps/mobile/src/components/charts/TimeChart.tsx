@@ -99,6 +99,7 @@ export function TimeChart({
           </>
         )}
         <View
+          testID="chart-touch-area"
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderGrant={handleTouch}

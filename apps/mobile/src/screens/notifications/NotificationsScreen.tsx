@@ -25,6 +25,9 @@ const KIND_STYLES = {
   offline: { icon: 'cloud-offline-outline', tone: 'blue' },
 } as const;
 
+// react-native-web takes a separate color for the enabled state.
+const THUMB_COLORS = { thumbColor: brandColors.white, activeThumbColor: brandColors.white };
+
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const { data: user } = useGetUserQuery();
@@ -66,7 +69,7 @@ function ToggleRow({ kind, user }: { kind: AlertKind; user: User }) {
             value={user.notifications[kind]}
             disabled={isOffline}
             trackColor={{ true: colors.green.vivid, false: colors.neutral.vivid }}
-            thumbColor={brandColors.white}
+            {...THUMB_COLORS}
             onValueChange={(isEnabled) => void updateUser({ notifications: { [kind]: isEnabled } })}
           />
         }

@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { fillField, pressElement, renderApp } from './render-app';
+import { connector } from './sample-household';
+
+test('a live reading updates the power on Home', async () => {
+  const server = await renderApp();
+  act(() =>
+    server.emitEvent({
+      name: 'connector:update',
+      payload: { ...connector, state: 'charging', currentKw: 7.4 },
+    }),
+  );
+  expect(await screen.findByText('7.4')).toBeOnTheScreen();
+});
+
+test('a dropped connection disables Start', async () => {
+  const server = await renderApp();
+  act(() => server.dropConnection());
+  expect(screen.getByRole('button', { name: 'Start charging' })).toBeDisabled();
+});
+
+test('a member can start charging', async () => {
+  await renderApp({ role: 'member' });
+  await pressElement('Start charging');
+  expect(await screen.findByText('Starting…')).toBeOnTheScreen();
+});
+
+test('a rejected command offers Retry', async () => {
+  await renderApp({
+    editResources: (resources) => (resources['/commands/start'].status = 'rejected'),
+  });
+  await pressElement('Start charging');
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a save that the server refuses shows why, and keeps the input', async () => {
+  const server = await renderApp();
+  await pressElement('Strategy', 'tab');
+  await fillField('Highest price', '0,15');
+  server.role = 'member';
+  await pressElement('Save');
+  expect(await screen.findByText('Only the owner can do this.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Highest price')).toHaveDisplayValue('0,15');
+});
+
+test('the price limit has a keyboard with a minus key', async () => {
+  await renderApp();
+  await pressElement('Strategy', 'tab');
+  const expectedKeyboard = { ios: 'numbers-and-punctuation', android: 'numeric' }[Platform.OS];
+  expect(screen.getByLabelText('Highest price')).toHaveProp('keyboardType', expectedKeyboard);
+});
+
+test('a spot price of 0.07 plus a fee of 0.05 is within a limit of 0.12', async () => {
+  await renderApp();
+  await pressElement('Prices', 'tab');
+  expect(await screen.findByText('Within limit')).toBeOnTheScreen();
+});
+
+test('prices fetched more than 26 hours ago are marked stale', async () => {
+  await renderApp({
+    editResources(resources) {
+      for (const point of resources['/prices']) point.fetchedAt = '2027-01-11T14:00:00Z';
+    },
+  });
+  await pressElement('Prices', 'tab');
+  expect(await screen.findByText(/These prices are stale/)).toBeOnTheScreen();
+});
+
+test('a session that cost more than its baseline says how much more', async () => {
+  await renderApp({
+    editResources: (resources) =>
+      Object.assign(resources['/sessions/last-night'], { cost: 2.1, savings: 0 }),
+  });
+  await pressElement('Sessions', 'tab');
+  await pressElement('Volvo EX30');
+  expect(await screen.findByText(/That is €0.30 more/)).toBeOnTheScreen();
+});
+
+test('savings in another currency are not added to the total', async () => {
+  const december = {
+    month: '2026-12',
+    currency: 'SEK',
+    sessions: 1,
+    energyKwh: 5,
+    cost: 9,
+    savings: 7,
+  };
+  await renderApp({
+    editResources: (resources) => resources['/locations/home/sessions/months'].push(december),
+  });
+  await pressElement('Sessions', 'tab');
+  expect(await screen.findByText(/And SEK\s7.00 in another currency/)).toBeOnTheScreen();
+});
+
+test('a screen that failed to load recovers on Retry', async () => {
+  const server = await renderApp({
+    editResources: (resources) => delete resources['/locations/home/sessions/months'],
+  });
+  await pressElement('Sessions', 'tab');
+  await screen.findByText('Could not load this');
+  server.resources['/locations/home/sessions/months'] = [];
+  await pressElement('Retry');
+  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+});
