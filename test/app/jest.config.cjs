@@ -6,6 +6,15 @@ const createProject = (platform) => ({
   testMatch: ['**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['expo/internal/babel-preset'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@reduxjs|react-redux|immer|d3-|internmap|suncalc))',
   ],
