@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,bench,dev/server,test/simulator,test/system}/**/*.test.ts'],
+    setupFiles: ['test/support/property-settings.ts'],
     testTimeout: 90_000,
     hookTimeout: 60_000,
     // Each system test holds its own connections, and PostgreSQL allows 100 by default.

@@ -1,11 +1,12 @@
 import type { SignedIn } from '@lowtide/contract';
 
 /** Calls the HTTP API as one user. `send` gives any reply; the others throw on a refusal. */
-export function apiClient(serverUrl: string, token?: string) {
+export function apiClient(serverUrl: string, token?: string, headers?: Record<string, string>) {
   async function send(method: string, path: string, payload?: unknown) {
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(payload !== undefined && { 'content-type': 'application/json' }),
       },

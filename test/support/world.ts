@@ -6,14 +6,14 @@ import { smtpMailer } from '@lowtide/server/mail/mailer';
 import { feedsAt } from '@lowtide/server/prices/feeds';
 import { startServer } from '@lowtide/server/server';
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished } from 'vitest';
+import { afterAll, expect, onTestFinished } from 'vitest';
 import { createHousehold } from './household';
 import { startSurroundings } from './surroundings';
 
 /** A time in Stockholm in winter, unless it names its own offset. */
 export const at = (time: string) => Date.parse(/Z|\+/.test(time) ? time : `${time}+01:00`);
 
-export async function createWorld({
+async function startWorld({
   start = '2027-01-12T18:10',
   prices = (() => 100) as (at: number) => number | null,
   push = undefined as any,
@@ -105,10 +105,24 @@ export async function createWorld({
   world.url = world.server.url;
   await world.settle();
 
-  onTestFinished(async () => {
+  async function stopWorld() {
     await world.server.close();
     await around.close();
     expect(logLines.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
-  });
+  }
+  return { world, stopWorld };
+}
+
+/** A world for the current test. */
+export async function createWorld(options?: Parameters<typeof startWorld>[0]) {
+  const { world, stopWorld } = await startWorld(options);
+  onTestFinished(stopWorld);
+  return world;
+}
+
+/** A world for all tests of a file that do not depend on the clock. Call it at the top level. */
+export async function createSharedWorld() {
+  const { world, stopWorld } = await startWorld();
+  afterAll(stopWorld);
   return world;
 }

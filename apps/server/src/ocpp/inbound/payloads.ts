@@ -55,6 +55,7 @@ export function plausibleTime(
     ) ?? [];
   if (!date || !time) return undefined;
   const stated = Date.parse(`${date}T${time}${zone ?? 'Z'}`);
+  if (Number.isNaN(stated)) return undefined;
   // Without a zone it may be UTC or local time. The one nearer to its arrival is taken.
   const readings = zone ? [stated] : [stated, 2 * stated - wallClock(stated, timeZone)];
   const [at = NaN] = readings.sort((a, b) => Math.abs(arrivedAt - a) - Math.abs(arrivedAt - b));
