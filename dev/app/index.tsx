@@ -21,6 +21,8 @@ const adapters: Adapters = {
 
 registerRootComponent(() => (
   <App adapters={adapters}>
-    <LocalPushBanner queueUrl={`${controlUrl}/notifications/${deviceToken}`} />
+    {controlUrl !== '' && (
+      <LocalPushBanner queueUrl={`${controlUrl}/notifications/${deviceToken}`} />
+    )}
   </App>
 ));

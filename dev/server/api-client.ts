@@ -12,7 +12,7 @@ export function apiClient(serverUrl: string, token?: string, headers?: Record<st
       },
       body: JSON.stringify(payload),
     });
-    const isJson = response.headers.get('content-type')?.includes('json');
+    const isJson = method !== 'HEAD' && response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,

@@ -5,7 +5,7 @@ import { demoLogins } from '../../dev/demo/logins';
 import { signUp } from '../../dev/server/api-client';
 import { scratchDatabase } from '../../dev/server/database';
 import { startDevServer, type DevServer } from '../../dev/server/dev-server';
-import { waitUntil } from '../support/surroundings';
+import { waitUntil } from '../support/wait-until';
 import { createAppDriver, type AppDriver } from './app-driver';
 
 export { expect };

@@ -3,7 +3,8 @@ import { onTestFinished } from 'vitest';
 import { createSimulatorPool } from '../../dev/server/simulator-pool';
 import { newUser } from './household';
 import { startServerProcess } from './server-process';
-import { startSurroundings, waitUntil } from './surroundings';
+import { startSurroundings } from './surroundings';
+import { waitUntil } from './wait-until';
 
 export async function createDeployment() {
   const services = await startSurroundings(Date.now, () => 100);

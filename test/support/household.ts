@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { apiClient, signUp } from '../../dev/server/api-client';
 import { SimulatedCharger } from '../simulator/charger';
-import { waitUntil } from './surroundings';
+import { waitUntil } from './wait-until';
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 

@@ -1,21 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR, hoursOf, publishedUntil } from '@lowtide/core';
 import { scratchDatabase } from '../../dev/server/database';
 import { startMailbox } from '../../dev/server/mailbox';
+import { waitUntil } from './wait-until';
 
 const RATES = `<gesmes:Envelope xmlns:gesmes="urn:gesmes"><Cube><Cube time="2027-01-11">
   <Cube currency="SEK" rate="11.2"/><Cube currency="NOK" rate="11.75"/></Cube></Cube></gesmes:Envelope>`;
-
-/** Waits for a truthy result. */
-export async function waitUntil(check: () => any, timeoutMs = 30_000) {
-  for (const deadline = Date.now() + timeoutMs; Date.now() < deadline; await sleep(50)) {
-    const result = await check();
-    if (result) return result;
-  }
-  throw new Error(`Never came true: ${check}`);
-}
 
 /** Serves the prices that the market has published by now. Set `trouble` to answer in another way. */
 async function startFeed(now: () => number, euroPerMwh: (at: number) => number | null) {

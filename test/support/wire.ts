@@ -1,9 +1,7 @@
 /** A charger at the level of frames, which can say anything that real ones have been seen to say. */
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { SECOND } from '@lowtide/core';
-import WebSocket from 'ws';
-import { waitUntil } from './surroundings';
+import { openOcppSocket } from './ocpp-socket';
+import { waitUntil } from './wait-until';
 import { createWorld } from './world';
 
 export const IDENTITY = { chargePointVendor: 'Examplevolt', chargePointModel: 'Home-11' };
@@ -21,41 +19,6 @@ export const watts = (value, more = {}) => ({
   ...more,
 });
 
-/** `answer` gives a payload, or the whole text of a frame, or null to say nothing. */
-export async function openWire(
-  url: string,
-  { protocols = ['ocpp1.6'], answer, ...options }: any = {},
-) {
-  const socket = new WebSocket(url.replace(/^http/, 'ws'), protocols, options);
-  const waiting = new Map();
-  const received: any[] = [];
-  socket.on('message', (data) => {
-    const [type, id, ...rest] = JSON.parse(String(data));
-    if (type !== 2) return waiting.get(id)?.(type === 3 ? rest[0] : { error: rest });
-    const [action, payload] = rest;
-    received.push({ action, payload });
-    const reply = answer?.(action, payload, id);
-    if (reply !== null)
-      socket.send(
-        typeof reply === 'string'
-          ? reply
-          : JSON.stringify([3, id, reply ?? { status: 'Accepted' }]),
-      );
-  });
-  await once(socket, 'open');
-  socket.on('error', () => {});
-  return {
-    socket,
-    received,
-    call: (action: string, payload: unknown = {}) =>
-      new Promise<any>((resolve) => {
-        const id = randomUUID();
-        waiting.set(id, resolve);
-        socket.send(JSON.stringify([2, id, action, payload]));
-      }),
-  };
-}
-
 /** Adds a charger to a household. Times are given in seconds from this call. */
 export async function wiredCharger(world, home, { maxKw = 11.04, ...defaults }: any = {}) {
   const { id, ocppId, password } = await home.owner.post(`${home.path}/chargers`, { maxKw });
@@ -71,7 +34,7 @@ export async function wiredCharger(world, home, { maxKw = 11.04, ...defaults }: 
     transactionId: 0,
 
     async connect({ path = `/ocpp/${ocppId}`, ...options }: any = {}) {
-      box.wire = await openWire(world.url + path, { ...defaults, ...options });
+      box.wire = await openOcppSocket(world.url + path, { ...defaults, ...options });
     },
     /** Sends a frame that arrives at the given second. A CALLERROR fails the test. */
     async say(second: number, action: string, payload: unknown = {}) {

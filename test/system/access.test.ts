@@ -4,7 +4,7 @@ import Fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { apiClient } from '../../dev/server/api-client';
 import { listen, newUser } from '../support/household';
-import { waitUntil } from '../support/surroundings';
+import { waitUntil } from '../support/wait-until';
 import { createSharedWorld } from '../support/world';
 
 const world = await createSharedWorld();

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@lowtide/core';
 import { expect, test, vi } from 'vitest';
 import { evening } from '../support/night';
-import { waitUntil } from '../support/surroundings';
+import { waitUntil } from '../support/wait-until';
 
 const createPushGateway = () => ({ register: vi.fn(), notify: vi.fn() });
 

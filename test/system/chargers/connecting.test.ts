@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { callsOf } from '../../support/night';
-import { waitUntil } from '../../support/surroundings';
+import { waitUntil } from '../../support/wait-until';
 import { chargingFrom, IDENTITY, watts, wh, wiredHome } from '../../support/wire';
 
 const online = { status: 'online', connectors: [{ state: 'available' }] };

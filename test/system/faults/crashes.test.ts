@@ -3,14 +3,15 @@ import { apiClient } from '../../../dev/server/api-client';
 import { runSql } from '../../../dev/server/database';
 import { createDeployment, createOwner } from '../../support/deployment';
 import { callsOf } from '../../support/night';
-import { waitUntil } from '../../support/surroundings';
-import { IDENTITY, openWire, wh } from '../../support/wire';
+import { openOcppSocket } from '../../support/ocpp-socket';
+import { waitUntil } from '../../support/wait-until';
+import { IDENTITY, wh } from '../../support/wire';
 
 /** Opens a transaction over a raw socket, so that the test sees every acknowledgement. */
 async function startTransaction(serverUrl: string) {
   const { owner, path } = await createOwner(serverUrl);
   const { ocppId } = await owner.post(`${path}/chargers`, { maxKw: 11 });
-  const connectWire = () => openWire(`${serverUrl}/ocpp/${ocppId}`);
+  const connectWire = () => openOcppSocket(`${serverUrl}/ocpp/${ocppId}`);
   const wire = await connectWire();
   await wire.call('BootNotification', IDENTITY);
   const { transactionId } = await wire.call('StartTransaction', {

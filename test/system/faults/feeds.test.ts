@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@lowtide/core';
 import { expect, test } from 'vitest';
 import { newEmail } from '../../support/household';
-import { waitUntil } from '../../support/surroundings';
+import { waitUntil } from '../../support/wait-until';
 import { createWorld } from '../../support/world';
 
 const PRICES_PATH = '/prices?area=SE3&from=2027-01-11T23:00:00Z&to=2027-01-14T00:00:00Z';

@@ -4,7 +4,7 @@ import { createDeployment, createOwner } from '../../support/deployment';
 import { listen } from '../../support/household';
 import { callsOf } from '../../support/night';
 import { findFreePort, spawnScript } from '../../support/server-process';
-import { waitUntil } from '../../support/surroundings';
+import { waitUntil } from '../../support/wait-until';
 
 const POLL_OPTIONS = { timeout: 30_000 };
 
