@@ -3,7 +3,7 @@ import { HOUR, SECOND } from '@lowtide/core';
 import type { Logger } from 'pino';
 import { createBackground } from './background';
 import { updatePresence } from './chargers/presence';
-import { createWaker, wakeOverdue } from './charging/waking';
+import { createWaker } from './charging/waking';
 import type { Clock } from './clock';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
@@ -73,8 +73,8 @@ export async function startServer(options: ServerOptions) {
   let purgeAt = 0;
   /** Does whatever time has made due, and picks up what a lost message or a dead process left. */
   async function tick() {
-    await updatePresence(context, chargers.heard(), startedAt);
-    await wakeOverdue(context);
+    await updatePresence(context, chargers.listLastMessageTimes(), startedAt);
+    await waker.wakeOverdue();
     await chargers.checkOutboxes();
     poller.poll();
     if (now() >= recoverJobsAt) {

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { describeProblem, reporting, type Problem } from './problems';
 
-export const Id = z.uuid();
+export const Id = z.uuid().toLowerCase();
 export const Instant = z.iso.datetime({ offset: true });
 
 const isBlank = (value: unknown) => value == null || (typeof value === 'string' && !value.trim());

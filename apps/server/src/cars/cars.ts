@@ -2,11 +2,18 @@ import { and, eq } from 'drizzle-orm';
 import type { StationConnector } from '../chargers/stations';
 import { updateConnector, updateMeter } from '../chargers/updates';
 import type { Context } from '../context';
+import { batchByKey } from '../db/batching';
+import { anyOf } from '../db/database';
 import { cars, type CarRow, type LocationRow } from '../db/schema';
 import { Refusal } from '../http/refusal';
 
-export const carsOf = ({ db }: Context, ownerId: string) =>
-  db.select().from(cars).where(eq(cars.ownerId, ownerId)).orderBy(cars.createdAt, cars.make);
+const loadByOwner = batchByKey(
+  (db, ownerIds) =>
+    db.select().from(cars).where(anyOf(cars.ownerId, ownerIds)).orderBy(cars.createdAt, cars.make),
+  (car) => car.ownerId,
+);
+
+export const carsOf = ({ db }: Context, ownerId: string) => loadByOwner(db, ownerId);
 
 /** The cars that charge at a location are its owner's. */
 export async function carAt(

@@ -23,7 +23,7 @@ export function carRoutes(api: Api, context: RouteContext) {
   api.get(
     '/cars',
     { config: signedIn, schema: { summary: 'Own cars', response: { 200: z.array(Car) } } },
-    ({ caller }) => carsOf(context, caller.userId).execute(),
+    ({ caller }) => carsOf(context, caller.userId),
   );
 
   api.get(

@@ -18,10 +18,13 @@ export async function updatePresence(
   const { db, now } = context;
   if (heard.length > 0) {
     const rows = JSON.stringify(heard.map(({ id, at }) => ({ id, at: toIso(at) })));
+    // A locked row is updated on a later tick. Waiting for it could deadlock with a group commit.
     await db.execute(sql`
-      update chargers set last_seen_at = heard.at
-      from json_to_recordset(${rows}) as heard(id uuid, at timestamptz)
-      where chargers.id = heard.id and last_seen_at < heard.at`);
+      with outdated as (
+        select id, heard.at from chargers
+        join json_to_recordset(${rows}) as heard(id uuid, at timestamptz) using (id)
+        where last_seen_at < heard.at for no key update of chargers skip locked)
+      update chargers set last_seen_at = outdated.at from outdated where chargers.id = outdated.id`);
   }
 
   const silentSince = now() - OFFLINE_AFTER_MS;

@@ -2,6 +2,9 @@
 import { blankMeter, type Meter } from '@lowtide/core';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { batchByKey } from '../db/batching';
+import { anyOf, type Database } from '../db/database';
+import { selectRow } from '../db/rows';
 import {
   cars,
   chargers,
@@ -32,17 +35,19 @@ export interface StationConnector extends ConnectorRow {
   sessionId: string | null;
 }
 
-async function loadStations({ db }: Context, which: SQL): Promise<Station[]> {
+const stationFields = {
+  charger: selectRow(chargers),
+  location: selectRow(locations),
+  connector: selectRow(connectors) as SQL<ConnectorRow | null>,
+  car: selectRow(cars),
+  meter: meters.state,
+  transaction: selectRow(transactions),
+  sessionId: sessions.id,
+};
+
+async function loadStations(db: Database, which: SQL): Promise<Station[]> {
   const rows = await db
-    .select({
-      charger: chargers,
-      location: locations,
-      connector: connectors,
-      car: cars,
-      meter: meters.state,
-      transaction: transactions,
-      sessionId: sessions.id,
-    })
+    .select(stationFields)
     .from(chargers)
     .innerJoin(locations, eq(locations.id, chargers.locationId))
     .leftJoin(connectors, eq(connectors.chargerId, chargers.id))
@@ -74,22 +79,30 @@ async function loadStations({ db }: Context, which: SQL): Promise<Station[]> {
   return [...stations.values()];
 }
 
-export const stationsAt = (context: Context, locationId: string) =>
-  loadStations(context, eq(chargers.locationId, locationId));
+const loadByLocation = batchByKey(
+  (db, ids) => loadStations(db, anyOf(chargers.locationId, ids)),
+  (station) => station.locationId,
+);
+const loadById = batchByKey(
+  (db, ids) => loadStations(db, anyOf(chargers.id, ids)),
+  (station) => station.id,
+);
+
+export const stationsAt = ({ db }: Context, locationId: string) => loadByLocation(db, locationId);
 
 export const connectorsOf = (stations: Station[]) =>
   stations.flatMap((station) => station.connectors);
 
-export async function findCharger(context: Context, id: string): Promise<Station | undefined> {
-  return (await loadStations(context, eq(chargers.id, id)))[0];
+export async function findCharger({ db }: Context, id: string): Promise<Station | undefined> {
+  return (await loadById(db, id))[0];
 }
 
 export async function findConnector(
-  context: Context,
+  { db }: Context,
   id: string,
 ): Promise<StationConnector | undefined> {
   const stations = await loadStations(
-    context,
+    db,
     sql`${chargers.id} = (select charger_id from connectors where id = ${id})`,
   );
   return connectorsOf(stations).find((connector) => connector.id === id);

@@ -1,10 +1,26 @@
 /** Each writes what differs, and applies it to the loaded picture too, so that later steps see it. */
 import { isDeepStrictEqual } from 'node:util';
 import type { Meter } from '@lowtide/core';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { chargers, connectors, meters, type ChargerRow, type ConnectorRow } from '../db/schema';
+import { createBatcher } from '../db/batching';
+import type { Database } from '../db/database';
+import { batchUpdates } from '../db/rows';
+import { chargers, connectors, type ChargerRow, type ConnectorRow } from '../db/schema';
 import type { Station, StationConnector } from './stations';
+
+const updateChargerRow = batchUpdates(chargers);
+const updateConnectorRow = batchUpdates(connectors);
+
+const mergeMeterState = createBatcher(
+  async (db: Database, changes: { id: string; state: Partial<Meter> }[]) => {
+    await db.execute(sql`
+    update meters set state = meters.state || change.state
+    from json_to_recordset(${JSON.stringify(changes)}) as change(id uuid, state jsonb)
+    where connector_id = any(${sql.param(changes.map(({ id }) => id))}) and connector_id = change.id`);
+    return changes.map(() => undefined);
+  },
+);
 
 function apply<Row extends object>(row: Row, change: Partial<Row>): Partial<Row> | null {
   const entries = Object.entries(change).filter(
@@ -22,7 +38,7 @@ export async function updateStation(
 ) {
   const difference = apply<ChargerRow>(station, change);
   if (!difference) return;
-  await db.update(chargers).set(difference).where(eq(chargers.id, station.id));
+  await updateChargerRow(db, { ...difference, id: station.id });
   announce({ about: 'charger', locationId: station.locationId, id: station.id });
 }
 
@@ -44,7 +60,7 @@ export async function updateConnector(
 ) {
   const difference = apply<ConnectorRow>(connector, change);
   if (!difference) return;
-  await db.update(connectors).set(difference).where(eq(connectors.id, connector.id));
+  await updateConnectorRow(db, { ...difference, id: connector.id });
   announce({ about: 'connector', locationId: connector.station.locationId, id: connector.id });
 }
 
@@ -55,6 +71,5 @@ export async function updateMeter(
 ) {
   const difference = apply(connector.meter, change);
   if (!difference) return;
-  const state = sql`${meters.state} || ${JSON.stringify(difference)}::jsonb`;
-  await db.update(meters).set({ state }).where(eq(meters.connectorId, connector.id));
+  await mergeMeterState(db, { id: connector.id, state: difference });
 }

@@ -2,9 +2,12 @@
  * The ways to change what a plan depends on. Each locks the location and makes its pass due in the
  * transaction of the change itself, so that no change goes unplanned, even if the process dies.
  */
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { inArray, type SQL } from 'drizzle-orm';
 import { findCharger, type Station } from '../chargers/stations';
 import { transact, type Context } from '../context';
+import { batchByKey, createGroupCommit } from '../db/batching';
+import { anyOf, type Database } from '../db/database';
+import { selectRow } from '../db/rows';
 import { locations, type LocationRow } from '../db/schema';
 import { orNotFound } from '../http/refusal';
 import { runPass } from './pass';
@@ -14,34 +17,43 @@ export interface ChargerRef {
   locationId: string;
 }
 
-/** Earlier than any process's clock. */
-const due = { wakeAt: 0 };
-
 type Work<Subject, Result> = (inside: Context, subject: Subject) => Promise<Result>;
 
-export const changeLocation = <Result>(
-  context: Context,
-  id: string,
-  work: Work<LocationRow, Result>,
-) =>
-  transact(context, async (inside) => {
-    const [location] = await inside.db
-      .update(locations)
-      .set(due)
-      .where(eq(locations.id, id))
-      .returning();
-    inside.wake(id);
-    return work(inside, orNotFound(location));
-  });
+/** Locks in id order, so that two transactions cannot deadlock. */
+function markLocationsDue(db: Database, which: SQL) {
+  const lockedIds = db
+    .select({ id: locations.id })
+    .from(locations)
+    .where(which)
+    .orderBy(locations.id)
+    .for('no key update');
+  // 0 is earlier than any process's clock.
+  return db.update(locations).set({ wakeAt: 0 }).where(inArray(locations.id, lockedIds));
+}
 
+const locationRow = selectRow(locations);
+
+const markLocationDue = batchByKey(
+  (db, ids) => markLocationsDue(db, anyOf(locations.id, ids)).returning({ location: locationRow }),
+  ({ location }) => location.id,
+);
+
+const commitInGroup = createGroupCommit(3);
+
+/** For what a charger reports. `work` may run twice, so it must have no effect outside the transaction. */
 export const changeStation = <Result>(
   context: Context,
-  charger: ChargerRef,
+  { id, locationId }: ChargerRef,
   work: Work<Station, Result>,
 ) =>
-  changeLocation(context, charger.locationId, async (inside) =>
-    work(inside, orNotFound(await findCharger(inside, charger.id))),
-  );
+  commitInGroup(context, {
+    locationId,
+    async work(inside) {
+      await markLocationDue(inside.db, locationId);
+      inside.wake(locationId);
+      return work(inside, orNotFound(await findCharger(inside, id)));
+    },
+  });
 
 /** For a driver who is waiting: the pass runs ahead of the queue, and before the reply. */
 export async function changeAndPlan<Result>(
@@ -49,9 +61,14 @@ export async function changeAndPlan<Result>(
   id: string,
   work: Work<LocationRow, Result>,
 ) {
-  const result = await changeLocation({ ...context, wake: () => undefined }, id, work);
+  const result = await transact(context, async (inside) => {
+    const [marked] = await markLocationDue(inside.db, id);
+    return work(inside, orNotFound(marked).location);
+  });
   // The change stands even if this fails, and the pass is still due.
-  await runPass(context, id).catch((err: unknown) => context.log.error({ err }, 'A pass failed'));
+  await transact(context, (inside) => runPass(inside, id)).catch((err: unknown) =>
+    context.log.error({ err }, 'A pass failed'),
+  );
   return result;
 }
 
@@ -66,22 +83,8 @@ export const editLocation = <Result>(
     return work(inside, location);
   });
 
-/** For what many locations depend on. Call it inside the change's transaction. */
-export async function replanLocations({ db, announce, wake }: Context, which: SQL) {
-  // Locked in one order, so that two such changes can't deadlock.
-  const locked = db
-    .select({ id: locations.id })
-    .from(locations)
-    .where(which)
-    .orderBy(locations.id)
-    .for('no key update');
-  const changed = await db
-    .update(locations)
-    .set(due)
-    .where(inArray(locations.id, locked))
-    .returning({ id: locations.id });
-  for (const { id } of changed) {
-    announce({ about: 'location', locationId: id });
-    wake(id);
-  }
+/** For what many locations depend on. Call it inside the change's transaction; the next tick runs the passes. */
+export async function replanLocations({ db, announce }: Context, which: SQL) {
+  const changed = await markLocationsDue(db, which).returning({ locationId: locations.id });
+  for (const { locationId } of changed) announce({ about: 'location', locationId });
 }

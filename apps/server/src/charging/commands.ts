@@ -1,11 +1,13 @@
 /** Commands are rows. Whichever process holds the charger's socket sends them. */
 import { limits, type ChargeCommand } from '@lowtide/contract';
 import { toIso } from '@lowtide/core';
-import { and, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import type { StationConnector } from '../chargers/stations';
 import type { Context } from '../context';
-import { anyOf, theRow } from '../db/database';
-import { chargers, commands, type CommandRow } from '../db/schema';
+import { batchByKey, createBatcher } from '../db/batching';
+import { anyOf } from '../db/database';
+import { batchInserts } from '../db/rows';
+import { commands, type CommandRow } from '../db/schema';
 
 export const PLANNER = 'planner';
 
@@ -25,19 +27,19 @@ export function commandView({
   return { id, connectorId, kind, requestedBy, status, createdAt: toIso(createdAt) };
 }
 
-export const pendingCommands = ({ db }: Context, stations: { id: string }[]) =>
-  db
-    .select()
-    .from(commands)
-    .where(
-      and(
-        isPending,
-        anyOf(
-          commands.chargerId,
-          stations.map(({ id }) => id),
-        ),
-      ),
-    );
+const insertCommand = batchInserts(commands);
+
+const loadPending = batchByKey(
+  (db, chargerIds) =>
+    db
+      .select()
+      .from(commands)
+      .where(and(isPending, anyOf(commands.chargerId, chargerIds))),
+  (command) => command.chargerId,
+);
+
+export const pendingCommands = async ({ db }: Context, stations: { id: string }[]) =>
+  (await Promise.all(stations.map(({ id }) => loadPending(db, id)))).flat();
 
 /** A driver's command waits for a pass to release it, since a Start must not get ahead of its limit. */
 export async function issueCommand(
@@ -47,12 +49,7 @@ export async function issueCommand(
 ): Promise<CommandRow> {
   const released = order.requestedBy === PLANNER;
   if (released) announce({ about: 'outbox', chargerId });
-  return theRow(
-    await db
-      .insert(commands)
-      .values({ ...order, connectorId, chargerId, released, createdAt: now() })
-      .returning(),
-  );
+  return insertCommand(db, { ...order, connectorId, chargerId, released, createdAt: now() });
 }
 
 export async function releaseCommand({ db, announce }: Context, { id, chargerId }: CommandRow) {
@@ -60,47 +57,49 @@ export async function releaseCommand({ db, announce }: Context, { id, chargerId 
   announce({ about: 'outbox', chargerId });
 }
 
-/** Drops what the planner has not sent yet, where the facts behind it have changed. */
-export async function withdrawUnsent({ db }: Context, chargerId: string) {
-  await db
-    .delete(commands)
-    .where(
-      and(
-        isPending,
-        eq(commands.chargerId, chargerId),
-        eq(commands.requestedBy, PLANNER),
-        isNull(commands.sentAt),
-      ),
-    );
+/** Drops what the planner has not sent to a charger yet, where the facts behind it have changed. */
+export const withdrawUnsent = batchByKey(
+  (db, chargerIds) =>
+    db
+      .delete(commands)
+      .where(
+        and(
+          isPending,
+          anyOf(commands.chargerId, chargerIds),
+          eq(commands.requestedBy, PLANNER),
+          isNull(commands.sentAt),
+        ),
+      )
+      .returning({ chargerId: commands.chargerId }),
+  (command) => command.chargerId,
+);
+
+interface Claim {
+  chargerId: string;
+  linkId: string;
+  driversOnly: boolean;
 }
 
 /** Takes the next command for a socket, the driver's first. No command is taken twice, or after its deadline. */
-export async function claimCommand(
-  { db, now }: Context,
-  chargerId: string,
-  linkId: string,
-  driversOnly: boolean,
-): Promise<CommandRow | undefined> {
-  const unsent = and(isPending, isNull(commands.sentAt));
-  const next = db
-    .select({ id: commands.id })
-    .from(commands)
-    .innerJoin(chargers, and(eq(chargers.id, commands.chargerId), eq(chargers.linkId, linkId)))
-    .where(
-      and(
-        unsent,
-        eq(commands.chargerId, chargerId),
-        eq(commands.released, true),
-        gt(commands.createdAt, now() - limits.commandTimeoutMs),
-        driversOnly ? ne(commands.requestedBy, PLANNER) : undefined,
-      ),
-    )
-    .orderBy(eq(commands.requestedBy, PLANNER), commands.createdAt)
-    .limit(1);
-  const [claimed] = await db
+export const claimCommand = createBatcher(async ({ db, now }: Context, claims: Claim[]) => {
+  // A command that another transaction has locked is claimed on a later tick.
+  const nextCommands = sql`
+    json_to_recordset(${JSON.stringify(claims)}) as claim("chargerId" uuid, "linkId" uuid, "driversOnly" boolean),
+    lateral (
+      select id as command_id from commands
+      where charger_id = claim."chargerId" and ${isPending} and released and sent_at is null
+        and ${gt(commands.createdAt, now() - limits.commandTimeoutMs)}
+        and not (claim."driversOnly" and requested_by = ${PLANNER})
+        and claim."linkId" = (select link_id from chargers where id = claim."chargerId")
+      order by requested_by = ${PLANNER}, created_at
+      limit 1 for no key update skip locked) as next`;
+  const claimed = await db
     .update(commands)
     .set({ sentAt: now() })
-    .where(and(inArray(commands.id, next), unsent))
-    .returning();
-  return claimed;
-}
+    .from(nextCommands)
+    .where(sql`${commands.id} = next.command_id`)
+    .returning({ ...getTableColumns(commands), linkId: sql<string>`claim."linkId"` });
+  return claims.map((claim): CommandRow | undefined =>
+    claimed.find(({ linkId }) => linkId === claim.linkId),
+  );
+});

@@ -1,17 +1,19 @@
 /** What a command's answer, or the lack of one, teaches about the charger. */
 import type { DriverAction } from '@lowtide/contract';
 import { highestOf, PROFILE_FORMS, succeededBy, type Schedule, type Setback } from '@lowtide/core';
-import { and, eq } from 'drizzle-orm';
 import type { Station, StationConnector } from '../chargers/stations';
 import { updateConnector, updateStation } from '../chargers/updates';
 import type { Context } from '../context';
+import { batchUpdates } from '../db/rows';
 import { commands, type CommandRow } from '../db/schema';
-import { isPending, pendingCommands, PLANNER, withdrawUnsent } from './commands';
+import { pendingCommands, PLANNER, withdrawUnsent } from './commands';
 
 export type Outcome = Exclude<CommandRow['status'], 'pending'>;
 
 /** A form that has worked is given up only after this many refusals in a row. */
 const REFUSALS_OF_PROVEN_FORM = 3;
+
+const updateCommandRow = batchUpdates(commands);
 
 const oneMore = (earlier: Setback | null, at: number, failed = true): Setback => ({
   tries: (earlier?.tries ?? 0) + 1,
@@ -27,12 +29,11 @@ export async function settleCommand(
   outcome: Outcome,
 ) {
   const { db, now, announce } = context;
-  const [command] = await db
-    .update(commands)
-    .set({ status: outcome })
-    .where(and(eq(commands.id, id), isPending))
-    .returning();
+  const command = (await pendingCommands(context, [connector.station])).find(
+    (pending) => pending.id === id,
+  );
   if (!command) return;
+  await updateCommandRow(db, { id, status: outcome });
   if (command.schedule)
     return settleLimit(context, connector, command.schedule, outcome, command.sentAt !== null);
 
@@ -98,7 +99,7 @@ export async function tryNextForm(context: Context, station: Station) {
     formAcceptedAt: null,
     strayProfiles: profileForm === 'none' ? 'clearWhenSafe' : null,
   });
-  await withdrawUnsent(context, station.id);
+  await withdrawUnsent(context.db, station.id);
   await forgetLimits(context, station);
 }
 

@@ -1,62 +1,69 @@
 /** One decision for one location: read the facts, ask the core, store what it says. */
 import { decide, ignoresItsLimits, type ConnectorDecision } from '@lowtide/core';
-import { and, eq, lte } from 'drizzle-orm';
 import { raiseAlerts } from '../alerts/raising';
 import { connectorsOf, stationsAt, type StationConnector } from '../chargers/stations';
 import { updateConnector, updateStation } from '../chargers/updates';
-import { transact, type Context } from '../context';
+import type { Context } from '../context';
+import { batchByKey } from '../db/batching';
+import { anyOf } from '../db/database';
+import { batchUpdates, selectRow } from '../db/rows';
 import { locations, type CommandRow } from '../db/schema';
 import { endSession } from '../sessions/lifecycle';
 import { deadlineOf, issueCommand, pendingCommands, PLANNER, releaseCommand } from './commands';
 import { chargerFacts, siteFacts } from './facts';
 import { settleCommand, tryNextForm } from './outcomes';
 
-/** Does nothing unless the pass is due, so that any number of processes may try. */
-export const runPass = (outside: Context, locationId: string) =>
-  transact(outside, async (context) => {
-    const { db, now } = context;
-    const isLocation = eq(locations.id, locationId);
-    const [location] = await db
-      .select()
+const locationRow = selectRow(locations);
+const updateLocationRow = batchUpdates(locations);
+
+const lockLocation = batchByKey(
+  (db, ids) =>
+    db
+      .select({ location: locationRow })
       .from(locations)
-      .where(and(isLocation, lte(locations.wakeAt, now())))
-      .for('no key update');
-    if (!location) return;
+      .where(anyOf(locations.id, ids))
+      .orderBy(locations.id)
+      .for('no key update'),
+  ({ location }) => location.id,
+);
 
-    const stations = await stationsAt(context, locationId);
-    const connectors = connectorsOf(stations);
-    const pending = await withoutOverdue(
-      context,
-      connectors,
-      await pendingCommands(context, stations),
-    );
-    for (const station of stations) {
-      if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
-    }
+/** Call it inside a transaction. It does nothing unless the pass is due, so any number of processes may try. */
+export async function runPass(context: Context, locationId: string) {
+  const { db, now } = context;
+  const [{ location } = {}] = await lockLocation(db, locationId);
+  if (!location || (location.wakeAt ?? Infinity) > now()) return;
 
-    const site = await siteFacts(context, location);
-    const decision = decide(
-      { ...site, chargers: stations.map((it) => chargerFacts(it, pending)) },
-      now(),
-    );
-    for (const connector of connectors) {
-      const own = decision.connectors.find(({ id }) => id === connector.id);
-      if (own) pending.push(...(await carryOut(context, connector, own, pending)));
-    }
-    for (const station of stations) {
-      if (station.strayProfiles !== 'clearWhenSafe' || !decision.safeUnlimited.includes(station.id))
-        continue;
-      await updateStation(context, station, { strayProfiles: 'clearNow' });
-      context.announce({ about: 'setup', chargerId: station.id });
-    }
-    await raiseAlerts(context, location, stations, decision.alerts);
+  const stations = await stationsAt(context, locationId);
+  const connectors = connectorsOf(stations);
+  const pending = await withoutOverdue(
+    context,
+    connectors,
+    await pendingCommands(context, stations),
+  );
+  for (const station of stations) {
+    if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
+  }
 
-    const wakeAt = Math.min(decision.wakeAt ?? Infinity, ...pending.map(deadlineOf));
-    await db
-      .update(locations)
-      .set({ wakeAt: wakeAt === Infinity ? null : wakeAt })
-      .where(isLocation);
-  });
+  const site = await siteFacts(context, location);
+  const decision = decide(
+    { ...site, chargers: stations.map((it) => chargerFacts(it, pending)) },
+    now(),
+  );
+  for (const connector of connectors) {
+    const own = decision.connectors.find(({ id }) => id === connector.id);
+    if (own) pending.push(...(await carryOut(context, connector, own, pending)));
+  }
+  for (const station of stations) {
+    if (station.strayProfiles !== 'clearWhenSafe' || !decision.safeUnlimited.includes(station.id))
+      continue;
+    await updateStation(context, station, { strayProfiles: 'clearNow' });
+    context.announce({ about: 'setup', chargerId: station.id });
+  }
+  await raiseAlerts(context, location, stations, decision.alerts);
+
+  const wakeAt = Math.min(decision.wakeAt ?? Infinity, ...pending.map(deadlineOf));
+  await updateLocationRow(db, { id: locationId, wakeAt: wakeAt === Infinity ? null : wakeAt });
+}
 
 async function withoutOverdue(
   context: Context,

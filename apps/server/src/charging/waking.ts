@@ -1,36 +1,43 @@
 import { lte } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { Context } from '../context';
+import { createGroupCommit } from '../db/batching';
 import { locations } from '../db/schema';
 import { runPass } from './pass';
 
-/** Few, so that replanning a whole price area leaves connections for chargers and drivers. */
-const PASSES_AT_ONCE = 3;
-
 export function createWaker(context: Context) {
-  const limit = pLimit(PASSES_AT_ONCE);
-  const waiting = new Set<string>();
-  let stopped = false;
-  return {
-    wake(locationId: string) {
-      if (waiting.has(locationId)) return;
-      waiting.add(locationId);
-      context.background(
-        limit(async () => {
-          waiting.delete(locationId);
-          if (!stopped) await runPass(context, locationId);
-        }),
-      );
-    },
-    /** Passes left waiting stay due in the database. */
-    stop: () => (stopped = true),
-  };
-}
+  let isStopped = false;
 
-export async function wakeOverdue({ db, now, wake }: Context) {
-  const overdue = await db
-    .select({ id: locations.id })
-    .from(locations)
-    .where(lte(locations.wakeAt, now()));
-  for (const { id } of overdue) wake(id);
+  function createPassQueue(concurrency: number) {
+    const commitInGroup = createGroupCommit(concurrency);
+    const queuedIds = new Set<string>();
+    return function enqueuePass(locationId: string) {
+      if (queuedIds.has(locationId)) return;
+      queuedIds.add(locationId);
+      async function work(inside: Context) {
+        queuedIds.delete(locationId);
+        if (!isStopped) await runPass(inside, locationId);
+      }
+      // `work` never runs if the transaction cannot begin.
+      context.background(
+        commitInGroup(context, { locationId, work }).finally(() => queuedIds.delete(locationId)),
+      );
+    };
+  }
+
+  // Separate queues, so that replanning a whole price area does not delay a car that was just plugged in.
+  const enqueueUrgentPass = createPassQueue(1);
+  const enqueueOverduePass = createPassQueue(2);
+
+  return {
+    wake: enqueueUrgentPass,
+    async wakeOverdue() {
+      const overdue = await context.db
+        .select({ id: locations.id })
+        .from(locations)
+        .where(lte(locations.wakeAt, context.now()));
+      for (const { id } of overdue) enqueueOverduePass(id);
+    },
+    /** Queued passes stay due in the database. */
+    stop: () => (isStopped = true),
+  };
 }

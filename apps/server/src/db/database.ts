@@ -19,6 +19,8 @@ export async function openDatabase(connectionString: string, log: Logger) {
     max: 12,
     connectionTimeoutMillis: 20_000,
     keepAlive: true,
+    // The jobs of a group commit send their statements concurrently on one connection.
+    pipeline: true,
   });
   // A dropped connection fails its query, which reports it. Unheard, it would end the process too.
   const onDrop = (err: Error) => log.debug({ err }, 'A database connection dropped');

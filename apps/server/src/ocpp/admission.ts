@@ -3,8 +3,16 @@ import { eq } from 'drizzle-orm';
 import { carriesPassword, OCPP_ID } from '../chargers/credentials';
 import type { ChargerRef } from '../charging/changes';
 import type { Context } from '../context';
+import { batchByKey } from '../db/batching';
 import { anyOf } from '../db/database';
 import { chargers } from '../db/schema';
+
+const MAX_PATH_SEGMENTS = 8;
+
+const loadByOcppId = batchByKey(
+  (db, ids) => db.select().from(chargers).where(anyOf(chargers.ocppId, ids)),
+  (charger) => charger.ocppId,
+);
 
 /** The charger that is calling, or the HTTP status to turn it away with. */
 export async function admit(
@@ -16,7 +24,9 @@ export async function admit(
     .toUpperCase()
     .split(/[/?]|%20/)
     .filter((segment) => OCPP_ID.test(segment));
-  const [charger] = await db.select().from(chargers).where(anyOf(chargers.ocppId, ids));
+  const [charger] = (
+    await Promise.all(ids.slice(0, MAX_PATH_SEGMENTS).map((id) => loadByOcppId(db, id)))
+  ).flat();
   if (!charger) return 404;
 
   const { id, locationId, password, passwordRequired } = charger;

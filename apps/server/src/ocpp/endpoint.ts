@@ -11,7 +11,6 @@ import type { Context } from '../context';
 import { commands } from '../db/schema';
 import type { NewsChannel } from '../live/news';
 import { admit } from './admission';
-import { createHandlers } from './inbound';
 import { openLink, type Link } from './link';
 
 interface Admitted extends RPCClient {
@@ -21,7 +20,6 @@ interface Admitted extends RPCClient {
 
 export function serveChargers(context: Context, httpServer: HttpServer, channel: NewsChannel) {
   const links = new Map<string, Link>();
-  const handlers = createHandlers(context);
   const rpc = new RPCServer({
     protocols: ['ocpp1.6'],
     // Real chargers fail the schemas, leave pings unanswered and send broken text.
@@ -53,7 +51,7 @@ export function serveChargers(context: Context, httpServer: HttpServer, channel:
   rpc.on('client', (client: Admitted) => {
     const { session: charger, handshake } = client;
     const replaced = links.get(charger.id)?.drop();
-    const link = openLink(context, handlers, {
+    const link = openLink(context, {
       client,
       socket: handshake.request.socket,
       charger,
@@ -75,10 +73,8 @@ export function serveChargers(context: Context, httpServer: HttpServer, channel:
   });
 
   return {
-    heard: () =>
-      [...links].flatMap(([id, link]) =>
-        [link.takeHeardAt()].flatMap((at) => (at ? { id, at } : [])),
-      ),
+    listLastMessageTimes: () =>
+      [...links].map(([id, link]) => ({ id, at: link.getLastMessageAt() })),
 
     /** Makes up for news that was lost, and applies the deadlines by the server's clock. */
     async checkOutboxes() {

@@ -7,7 +7,7 @@ import { createRPCError, type IHandlersOption, type RPCClient } from 'ocpp-rpc';
 import pLimit from 'p-limit';
 import type { ChargerRef } from '../charging/changes';
 import type { Context } from '../context';
-import type { Handler } from './inbound/handler';
+import { handlersByAction } from './inbound';
 import { recordLinkClosed, recordLinkOpened } from './link-records';
 import { createOutbox } from './outbound/outbox';
 
@@ -27,16 +27,12 @@ interface Connection {
   replaced: Promise<unknown> | undefined;
 }
 
-export function openLink(
-  context: Context,
-  handlers: Map<string, Handler>,
-  { client, socket, charger, replaced }: Connection,
-) {
+export function openLink(context: Context, { client, socket, charger, replaced }: Connection) {
   const { now, log, background } = context;
   const id = randomUUID();
   const outbox = createOutbox(context, client, charger, id);
   const inOrder = pLimit(1);
-  let heardAt: number | undefined;
+  let lastMessageAt = 0;
   let maySend = false;
 
   void inOrder(async () => {
@@ -59,8 +55,8 @@ export function openLink(
   socket.on('resume', holdBack);
 
   client.handle(async ({ method = '', params: payload }: IHandlersOption) => {
-    const arrivedAt = (heardAt = now());
-    const handler = handlers.get(method);
+    const arrivedAt = (lastMessageAt = now());
+    const handler = handlersByAction.get(method);
     if (!handler) throw createRPCError('NotImplemented') as Error;
     clearTimeout(firstWord);
     const handled = inOrder(() => handler(context, { charger, payload, arrivedAt }));
@@ -101,12 +97,7 @@ export function openLink(
     nudge: () => maySend && outbox.nudge(),
     setUp: () => maySend && outbox.setUp(),
 
-    /** When it last spoke, if that is news since this was last asked. */
-    takeHeardAt() {
-      const at = heardAt;
-      heardAt = undefined;
-      return at;
-    },
+    getLastMessageAt: () => lastMessageAt,
 
     /** Lets the answers under way go out first. */
     close() {

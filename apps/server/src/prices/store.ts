@@ -2,6 +2,7 @@ import type { PricePoint } from '@lowtide/contract';
 import { toIso, toPrice, type Interval, type Price } from '@lowtide/core';
 import { and, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { createBatcher } from '../db/batching';
 import { excluded, theRow } from '../db/database';
 import { exchangeRates, pricePoints } from '../db/schema';
 import type { Rate } from './euro-rates';
@@ -49,13 +50,30 @@ interface Tariff {
   gridFeePerKwh: number;
 }
 
+/** Locations that are planned together share one query for each area, currency and span. */
+const loadSpotPrices = createBatcher(
+  (context: Context, requests: (Omit<Tariff, 'gridFeePerKwh'> & Interval)[]) => {
+    const pointsByRequest = new Map<string, Promise<PricePoint[]>>();
+    return Promise.all(
+      requests.map((request) => {
+        const key = JSON.stringify(request);
+        const points =
+          pointsByRequest.get(key) ??
+          spotPrices(context, request.priceArea, request.currency, request);
+        pointsByRequest.set(key, points);
+        return points;
+      }),
+    );
+  },
+);
+
 export async function pricesFor(
   context: Context,
-  tariff: Tariff,
+  { priceArea, currency, gridFeePerKwh }: Tariff,
   span: Interval,
 ): Promise<Price[]> {
-  const points = await spotPrices(context, tariff.priceArea, tariff.currency, span);
-  return points.map((point) => toPrice(point, tariff.gridFeePerKwh));
+  const points = await loadSpotPrices(context, { priceArea, currency, ...span });
+  return points.map((point) => toPrice(point, gridFeePerKwh));
 }
 
 export async function offeredCurrencies({ db }: Context): Promise<string[]> {

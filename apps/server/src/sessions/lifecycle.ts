@@ -10,12 +10,16 @@ import { desc, eq } from 'drizzle-orm';
 import type { StationConnector } from '../chargers/stations';
 import { updateConnector, updateMeter } from '../chargers/updates';
 import type { Context } from '../context';
-import { theRow } from '../db/database';
+import { batchInserts, batchUpdates } from '../db/rows';
 import { sessions, transactions, type TransactionRow } from '../db/schema';
 import { revalueSession, termsAt, underTermsAt } from './worth';
 
 /** A charger may report the fault just after the stop that it caused. */
 const FAULT_FOLLOWS_STOP_MS = 15 * SECOND;
+
+const insertSession = batchInserts(sessions);
+const updateSessionRow = batchUpdates(sessions);
+const insertTransaction = batchInserts(transactions);
 
 type Opening = Pick<TransactionRow, 'startedAt' | 'meterStartWh' | 'fingerprint'>;
 
@@ -31,33 +35,21 @@ export async function openTransaction(
   const pluggedInAt = Math.min(connector.pluggedInAt ?? startedAt, startedAt);
 
   const isNew = connector.sessionId === null;
-  connector.sessionId ??= theRow(
-    await db
-      .insert(sessions)
-      .values({
-        ...termsAt(connector),
-        locationId,
-        connectorId: connector.id,
-        timeZone: location.timeZone,
-        month: localMonth(startedAt, location.timeZone),
-        pluggedInAt: connector.hadSession ? startedAt : pluggedInAt,
-        startedAt,
-        meterStartWh,
-      })
-      .returning({ id: sessions.id }),
+  connector.sessionId ??= (
+    await insertSession(db, {
+      ...termsAt(connector),
+      locationId,
+      connectorId: connector.id,
+      timeZone: location.timeZone,
+      month: localMonth(startedAt, location.timeZone),
+      pluggedInAt: connector.hadSession ? startedAt : pluggedInAt,
+      startedAt,
+      meterStartWh,
+    })
   ).id;
   const { sessionId, id: connectorId } = connector;
-  const transaction = theRow(
-    await db
-      .insert(transactions)
-      .values({ ...opening, sessionId, connectorId })
-      .returning(),
-  );
-  if (isNew)
-    await db
-      .update(sessions)
-      .set({ ocppTransactionId: transaction.id })
-      .where(eq(sessions.id, sessionId));
+  const transaction = await insertTransaction(db, { ...opening, sessionId, connectorId });
+  if (isNew) await updateSessionRow(db, { id: sessionId, ocppTransactionId: transaction.id });
 
   connector.transaction = transaction;
   await updateConnector(context, connector, { pluggedInAt, hadSession: true, stopSetback: null });

@@ -4,7 +4,11 @@ import { carsOf } from '../../cars/cars';
 import type { Station, StationConnector } from '../../chargers/stations';
 import type { Context } from '../../context';
 import { theRow } from '../../db/database';
+import { batchInserts } from '../../db/rows';
 import { connectors, meters } from '../../db/schema';
+
+const insertConnector = batchInserts(connectors);
+const insertMeter = batchInserts(meters);
 
 /** A charger never says how many connectors it has, so each is learnt when it is first mentioned. */
 export async function connectorNumbered(
@@ -20,13 +24,13 @@ export async function connectorNumbered(
 
   const cars = await carsOf(context, station.location.ownerId);
   const car = cars.length === 1 ? theRow(cars) : null;
-  const row = theRow(
-    await db
-      .insert(connectors)
-      .values({ chargerId: station.id, connectorNo, carId: car?.id, statusAt: 0 })
-      .returning(),
-  );
-  await db.insert(meters).values({ connectorId: row.id, state: blankMeter });
+  const row = await insertConnector(db, {
+    chargerId: station.id,
+    connectorNo,
+    carId: car?.id,
+    statusAt: 0,
+  });
+  await insertMeter(db, { connectorId: row.id, state: blankMeter });
   const connector = {
     ...row,
     station,

@@ -1,10 +1,10 @@
 /** The busiest path. Readings that arrive together are committed together, and take no lock. */
 import type { Plan } from '@lowtide/contract';
 import { upsetsPlan, type Reading } from '@lowtide/core';
-import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
-import { changeLocation } from '../../charging/changes';
+import { changeStation } from '../../charging/changes';
 import { transact, type Context } from '../../context';
+import { createBatcher } from '../../db/batching';
 import {
   insertSamples,
   meterAfter,
@@ -60,20 +60,14 @@ interface Strays {
   readings: Reading[];
 }
 
-export function createMeterValues(context: Context): Handler {
-  // A charger's calls are handled one at a time, so a batch never holds two for one connector.
-  const batch = new DataLoader((calls: readonly Call[]) => commitTogether(context, calls), {
-    cache: false,
-    maxBatchSize: 100,
-    batchScheduleFn: setImmediate,
-  });
-  return async (_, call) => {
-    const strays = await batch.load(call);
-    if (strays?.readings.length && strays.connectorId !== 0)
-      await commitLate(context, call, strays);
-    return {};
-  };
-}
+// A charger's calls are handled one at a time, so a batch never holds two for one connector.
+const commitReadings = createBatcher(commitTogether, { concurrency: 2, maxBatchSize: 100 });
+
+export const handleMeterValues: Handler = async (context, call) => {
+  const strays = await commitReadings(context, call);
+  if (strays?.readings.length && strays.connectorId !== 0) await commitLate(context, call, strays);
+  return {};
+};
 
 async function commitTogether(
   context: Context,
@@ -104,7 +98,7 @@ async function commitTogether(
       live: {
         connector,
         readings,
-        locationId: charger.locationId,
+        charger,
         state: meterAfter(connector, readings, arrivedAt),
       },
     };
@@ -120,11 +114,12 @@ async function commitTogether(
     update meters set state = latest.state
     from json_to_recordset(${states}) as latest(id uuid, state jsonb) where connector_id = latest.id`);
 
-  for (const { connector, locationId, state } of live) {
+  for (const { connector, charger, state } of live) {
+    const { locationId } = charger;
     announce({ about: 'connector', locationId, id: connector.id });
     announce({ about: 'session', locationId, id: connector.sessionId });
     if (upsetsPlan(connector.meter, state, connector.plan, connector.plannedFromKwh)) {
-      context.background(changeLocation(context, locationId, () => Promise.resolve()));
+      context.background(changeStation(context, charger, () => Promise.resolve()));
     }
   }
   return sorted.map((it) => it.strays ?? null);

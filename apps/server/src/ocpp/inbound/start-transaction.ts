@@ -1,7 +1,9 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import { updateConnector } from '../../chargers/updates';
 import { changeStation } from '../../charging/changes';
 import { settleObeyed } from '../../charging/outcomes';
+import { batchByKey } from '../../db/batching';
+import { anyOf } from '../../db/database';
 import { transactions } from '../../db/schema';
 import { digest } from '../../secrets';
 import { endSession, openTransaction } from '../../sessions/lifecycle';
@@ -10,6 +12,17 @@ import type { Handler } from './handler';
 import { figure, lenient, plausibleTime, SAME_MOMENT_MS, word } from './payloads';
 
 const Payload = lenient({ connectorId: figure, meterStart: figure, timestamp: word });
+
+/** Only the newest transaction with each fingerprint. */
+const loadByFingerprint = batchByKey(
+  (db, fingerprints) =>
+    db
+      .selectDistinctOn([transactions.fingerprint])
+      .from(transactions)
+      .where(anyOf(transactions.fingerprint, fingerprints))
+      .orderBy(transactions.fingerprint, desc(transactions.id)),
+  (transaction) => transaction.fingerprint,
+);
 
 export const startTransaction: Handler = (outside, { charger, payload, arrivedAt }) =>
   changeStation(outside, charger, async (context, station) => {
@@ -23,14 +36,10 @@ export const startTransaction: Handler = (outside, { charger, payload, arrivedAt
 
     const statedAt = plausibleTime(timestamp, arrivedAt, station.location.timeZone);
     const fingerprint = digest(JSON.stringify([connector.id, meterStart, timestamp]));
-    const [twin] = await context.db
-      .select()
-      .from(transactions)
-      .where(eq(transactions.fingerprint, fingerprint))
-      .orderBy(desc(transactions.id))
-      .limit(1);
+    const [duplicate] = await loadByFingerprint(context.db, fingerprint);
     // With no clock and a meter that counts from zero, every start of a charger looks the same.
-    if (twin && (statedAt !== undefined || twin.closedAt === null)) return accept(twin);
+    if (duplicate && (statedAt !== undefined || duplicate.closedAt === null))
+      return accept(duplicate);
 
     const startedAt = statedAt ?? arrivedAt;
     const wasPaused = connector.sessionId !== null;

@@ -2,7 +2,7 @@
 import { RESPONSE_TIMEOUT_MS, SECOND } from '@lowtide/core';
 import ocppRpc, { RPCClient } from 'ocpp-rpc';
 import pLimit from 'p-limit';
-import { findConnector } from '../../chargers/stations';
+import { findCharger } from '../../chargers/stations';
 import { changeStation, type ChargerRef } from '../../charging/changes';
 import { claimCommand, deadlineOf, PLANNER } from '../../charging/commands';
 import { settleCommand, type Outcome } from '../../charging/outcomes';
@@ -36,7 +36,8 @@ export function createOutbox(
   let suspect: { step: string; until: number } | undefined;
 
   async function send(command: CommandRow): Promise<Outcome> {
-    const connector = await findConnector(context, command.connectorId);
+    const station = await findCharger(context, charger.id);
+    const connector = station?.connectors.find(({ id }) => id === command.connectorId);
     const message = connector && messageFor(command, connector, now());
     const callTimeoutMs = deadlineOf(command) - now();
     if (!message) return command.schedule ? 'timeout' : 'accepted';
@@ -59,7 +60,7 @@ export function createOutbox(
   async function sendCommands(driversOnly: boolean) {
     while (isOpen()) {
       hasNews = false;
-      const command = await claimCommand(context, charger.id, linkId, driversOnly);
+      const command = await claimCommand(context, { chargerId: charger.id, linkId, driversOnly });
       if (!command) return;
       const outcome = await send(command);
       // A driver's command gets its full time: the charger may yet come back and show that it obeyed.

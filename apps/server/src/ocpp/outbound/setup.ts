@@ -52,7 +52,7 @@ export async function setUpCharger(context: Context, charger: ChargerRef, send: 
       configured: true,
       ...(clears && { strayProfiles: null }),
     });
-    await withdrawUnsent(inside, charger.id);
+    await withdrawUnsent(inside.db, charger.id);
     return current;
   });
   if (connectors.length === 0)
