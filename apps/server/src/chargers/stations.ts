@@ -1,6 +1,6 @@
 /** Reads chargers whole. The pass, the OCPP handlers and the views all work from this one picture. */
 import { blankMeter, type Meter } from '@lowtide/core';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { batchByKey } from '../db/batching';
 import { anyOf, type Database } from '../db/database';
@@ -10,8 +10,6 @@ import {
   chargers,
   connectors,
   locations,
-  meters,
-  sessions,
   transactions,
   type CarRow,
   type ChargerRow,
@@ -35,32 +33,29 @@ export interface StationConnector extends ConnectorRow {
   sessionId: string | null;
 }
 
+/**
+ * A correlated subquery with a limit is always an index lookup. As a join, PostgreSQL may scan every
+ * open transaction once per connector, because the daytime statistics say that there are none.
+ */
+export const openTransactionOfConnector = sql`(select * from transactions where connector_id = connectors.id and closed_at is null limit 1)`;
+
 const stationFields = {
   charger: selectRow(chargers),
-  location: selectRow(locations),
+  location: selectRow(locations, sql`(select * from locations where id = location_id)`),
   connector: selectRow(connectors) as SQL<ConnectorRow | null>,
-  car: selectRow(cars),
-  meter: meters.state,
-  transaction: selectRow(transactions),
-  sessionId: sessions.id,
+  car: selectRow(cars, sql`(select * from cars where id = car_id)`),
+  meter: sql<Meter | null>`(select state from meters where connector_id = connectors.id)`,
+  transaction: selectRow(transactions, openTransactionOfConnector),
+  sessionId: sql<
+    string | null
+  >`(select id from sessions where connector_id = connectors.id and status = 'active')`,
 };
 
 async function loadStations(db: Database, which: SQL): Promise<Station[]> {
   const rows = await db
     .select(stationFields)
     .from(chargers)
-    .innerJoin(locations, eq(locations.id, chargers.locationId))
     .leftJoin(connectors, eq(connectors.chargerId, chargers.id))
-    .leftJoin(cars, eq(cars.id, connectors.carId))
-    .leftJoin(meters, eq(meters.connectorId, connectors.id))
-    .leftJoin(
-      transactions,
-      and(eq(transactions.connectorId, connectors.id), isNull(transactions.closedAt)),
-    )
-    .leftJoin(
-      sessions,
-      and(eq(sessions.connectorId, connectors.id), sql`${sessions.status} = 'active'`),
-    )
     .where(which)
     .orderBy(chargers.createdAt, chargers.name, connectors.connectorNo);
 

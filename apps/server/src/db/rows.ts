@@ -1,5 +1,11 @@
 /** Reads and writes whole rows as JSON. On wide tables, Drizzle's work per column dominates the cost. */
-import { getTableColumns, sql, type InferInsertModel, type InferSelectModel } from 'drizzle-orm';
+import {
+  getTableColumns,
+  sql,
+  type InferInsertModel,
+  type InferSelectModel,
+  type SQL,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { createBatcher } from './batching';
@@ -15,10 +21,13 @@ const listColumns = (table: PgTable) =>
     converter: column.dataType === 'custom' ? column : undefined,
   }));
 
-/** A select field that holds a whole row of `table`. It is null for an unmatched outer join. */
-export function selectRow<Table extends PgTable>(table: Table) {
+/** A select field that holds a whole row of `table`. It is read from `subquery` if one is given, and is null if there is no row. */
+export function selectRow<Table extends PgTable>(table: Table, subquery?: SQL) {
   const columns = listColumns(table);
-  return sql`to_json(${table})`.mapWith((json: JsonRow) => {
+  const field = subquery
+    ? sql`(select to_json(selected) from ${subquery} as selected)`
+    : sql`to_json(${table})`;
+  return field.mapWith((json: JsonRow) => {
     const row: JsonRow = {};
     for (const { key, sqlName, converter } of columns) {
       const value = json[sqlName];

@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { findCharger } from '../chargers/stations';
 import { replaceLink, updateConnector, updateStation } from '../chargers/updates';
 import { changeStation, type ChargerRef } from '../charging/changes';
 import { pendingCommands } from '../charging/commands';
 import { settleCommand } from '../charging/outcomes';
 import type { Context } from '../context';
-import { chargers } from '../db/schema';
 
 export const recordLinkOpened = (outside: Context, charger: ChargerRef, linkId: string) =>
   changeStation(outside, charger, async (context, station) => {
@@ -27,7 +26,7 @@ export async function recordLinkClosed(
   linkId: string,
   afterStep: string | undefined,
 ) {
-  if ((await outside.db.$count(chargers, eq(chargers.id, charger.id))) === 0) return;
+  if (!(await findCharger(outside, charger.id))) return;
   await changeStation(outside, charger, async (context, station) => {
     if (station.linkId === linkId) await updateStation(context, station, { linkId: null });
     if (afterStep)

@@ -2,6 +2,7 @@
 import type { Plan } from '@lowtide/contract';
 import { upsetsPlan, type Reading } from '@lowtide/core';
 import { sql } from 'drizzle-orm';
+import { openTransactionOfConnector } from '../../chargers/stations';
 import { changeStation } from '../../charging/changes';
 import { transact, type Context } from '../../context';
 import { createBatcher } from '../../db/batching';
@@ -39,16 +40,15 @@ type ChargerNow = Record<string, unknown> & {
 const readChargers = (ids: string[]) => sql`
   select chargers.id, time_zone as "timeZone", (
     select json_agg(json_build_object(
-      'id', connectors.id, 'connectorNo', connector_no, 'held', held, 'meter', meters.state,
+      'id', connectors.id, 'connectorNo', connector_no, 'held', held,
+      'meter', (select state from meters where connector_id = connectors.id),
       'plan', plan, 'plannedFromKwh', planned_from_kwh,
       'transactionId', transactions.id, 'sessionId', session_id,
       'startedAt', round(date_part('epoch', started_at) * 1000),
       'car', (select json_build_object('maxChargeKw', max_charge_kw) from cars where id = car_id),
       'station', json_build_object('maxKw', max_kw, 'location',
         json_build_object('mainFuseAmps', main_fuse_amps, 'phases', phases, 'voltage', voltage))))
-    from connectors
-    join meters on meters.connector_id = connectors.id
-    join transactions on transactions.connector_id = connectors.id and closed_at is null
+    from connectors, lateral ${openTransactionOfConnector} as transactions
     where charger_id = chargers.id) as running
   from chargers join locations on locations.id = location_id
   where chargers.id = any(${sql.param(ids)})`;
