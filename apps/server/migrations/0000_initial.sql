@@ -88,6 +88,7 @@ CREATE TABLE "commands" (
 	"requested_by" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"released" boolean NOT NULL,
+	"blocks_driver" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"sent_at" timestamp with time zone
 );
@@ -273,6 +274,7 @@ CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id"
 CREATE INDEX "memberships_invited_email_index" ON "memberships" USING btree ("invited_email");--> statement-breakpoint
 CREATE INDEX "meter_samples_transaction_id_index" ON "meter_samples" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "sessions_location_id_started_at_id_index" ON "sessions" USING btree ("location_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "month_totals" ON "sessions" USING btree ("location_id","month","currency","car_id","status","energy_kwh","cost","baseline_cost","savings","prices_missing","readings_missing");--> statement-breakpoint
 CREATE INDEX "sessions_connector_id_started_at_index" ON "sessions" USING btree ("connector_id","started_at");--> statement-breakpoint
 CREATE INDEX "sessions_car_id_started_at_index" ON "sessions" USING btree ("car_id","started_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_session" ON "sessions" USING btree ("connector_id") WHERE status = 'active';--> statement-breakpoint

@@ -38,7 +38,7 @@ const markLocationDue = batchByKey(
   ({ location }) => location.id,
 );
 
-const commitInGroup = createGroupCommit(3);
+const commitInGroup = createGroupCommit({ concurrency: 3 });
 
 /** For what a charger reports. `work` may run twice, so it must have no effect outside the transaction. */
 export const changeStation = <Result>(

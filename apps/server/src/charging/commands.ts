@@ -45,7 +45,7 @@ export const pendingCommands = async ({ db }: Context, stations: { id: string }[
 export async function issueCommand(
   { db, now, announce }: Context,
   { id: connectorId, chargerId }: StationConnector,
-  order: Pick<typeof commands.$inferInsert, 'kind' | 'schedule' | 'requestedBy'>,
+  order: Pick<typeof commands.$inferInsert, 'kind' | 'schedule' | 'requestedBy' | 'blocksDriver'>,
 ): Promise<CommandRow> {
   const released = order.requestedBy === PLANNER;
   if (released) announce({ about: 'outbox', chargerId });

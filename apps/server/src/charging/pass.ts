@@ -97,6 +97,7 @@ async function carryOut(
       await issueCommand(context, connector, {
         kind: 'setLimit',
         schedule: limit,
+        blocksDriver: pending.some(({ released }) => !released),
         requestedBy: PLANNER,
       }),
     );

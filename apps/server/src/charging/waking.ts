@@ -7,8 +7,8 @@ import { runPass } from './pass';
 export function createWaker(context: Context) {
   let isStopped = false;
 
-  function createPassQueue(concurrency: number) {
-    const commitInGroup = createGroupCommit(concurrency);
+  function createPassQueue() {
+    const commitInGroup = createGroupCommit({ concurrency: 1 });
     const queuedIds = new Set<string>();
     return function enqueuePass(locationId: string) {
       if (queuedIds.has(locationId)) return;
@@ -25,8 +25,8 @@ export function createWaker(context: Context) {
   }
 
   // Separate queues, so that replanning a whole price area does not delay a car that was just plugged in.
-  const enqueueUrgentPass = createPassQueue(1);
-  const enqueueOverduePass = createPassQueue(2);
+  const enqueueUrgentPass = createPassQueue();
+  const enqueueOverduePass = createPassQueue();
 
   return {
     wake: enqueueUrgentPass,

@@ -68,7 +68,7 @@ async function runJobs(inside: Context, jobs: Job<unknown>[]) {
 }
 
 /** Returns a function that runs a job in a transaction which it may share with other jobs. */
-export function createGroupCommit(concurrency: number) {
+export function createGroupCommit({ concurrency }: { concurrency: number }) {
   async function commitJobs(context: Context, jobs: Job<unknown>[]) {
     try {
       return await transact(context, (inside) => runJobs(inside, jobs));

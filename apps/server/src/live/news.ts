@@ -1,9 +1,8 @@
 /** Tells every server process what has changed. News names things; whoever cares reads them afresh. */
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@lowtide/core';
-import DataLoader from 'dataloader';
-import pLimit from 'p-limit';
 import createSubscriber from 'pg-listen';
+import { createCoalescingQueue } from './coalescing-queue';
 
 export type LocationNews =
   | { about: 'connector' | 'charger' | 'session' | 'command'; locationId: string; id: string }
@@ -28,9 +27,10 @@ export async function openNewsChannel(
   background: (work: Promise<unknown>) => void,
 ) {
   const self = randomUUID();
-  const listeners: ((news: readonly News[]) => Promise<void> | void)[] = [];
-  const hear = (news: readonly News[]) =>
-    Promise.all(listeners.map(async (listener) => listener(news)));
+  const listeners: ((news: readonly News[]) => void)[] = [];
+  function notifyListeners(news: readonly News[]) {
+    for (const listener of listeners) listener(news);
+  }
 
   const subscriber = createSubscriber<{ news: { from: string; news: readonly News[] } }>(
     { connectionString },
@@ -38,25 +38,26 @@ export async function openNewsChannel(
   );
   subscriber.events.on('error', (error) => background(Promise.reject(error)));
   subscriber.notifications.on('news', ({ from, news }) => {
-    if (from !== self) background(hear(news));
+    if (from !== self) notifyListeners(news);
   });
   await subscriber.connect();
   await subscriber.listenTo('news');
 
-  const oneAtATime = pLimit(1);
-  const batch = new DataLoader<News, null>(
-    async (news) => {
-      await Promise.all([
-        hear(news),
-        oneAtATime(() => subscriber.notify('news', { from: self, news })),
-      ]);
-      return news.map(() => null);
-    },
-    { cache: false, maxBatchSize: NEWS_PER_NOTIFY, batchScheduleFn: setImmediate },
-  );
+  const deliverLocally = createCoalescingQueue<News>(notifyListeners, background);
+  const deliverRemotely = createCoalescingQueue<News>(async (news) => {
+    for (let index = 0; index < news.length; index += NEWS_PER_NOTIFY) {
+      await subscriber.notify('news', {
+        from: self,
+        news: news.slice(index, index + NEWS_PER_NOTIFY),
+      });
+    }
+  }, background);
 
   return {
-    announce: (news: News) => background(batch.load(news)),
+    announce: (news: News) => {
+      deliverLocally(news);
+      deliverRemotely(news);
+    },
     listen: (listener: (typeof listeners)[number]) => listeners.push(listener),
     close: () => subscriber.close(),
   };

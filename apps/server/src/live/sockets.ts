@@ -1,5 +1,6 @@
 /** The app's live link. Who may hear an event is looked up for each event, never remembered. */
 import type { Server as HttpServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { LiveEvents } from '@lowtide/contract';
 import { and, gt } from 'drizzle-orm';
 import { Server } from 'socket.io';
@@ -7,9 +8,12 @@ import { authenticate, type Caller } from '../accounts/tokens';
 import type { Context } from '../context';
 import { anyOf } from '../db/database';
 import { memberships, tokens } from '../db/schema';
+import { createCoalescingQueue } from './coalescing-queue';
 import { eventFor } from './events';
 import type { LocationNews, NewsChannel, UserNews } from './news';
-import pLimit from 'p-limit';
+
+/** Bounds the rate of membership lookups on a busy server. */
+const MIN_ROUND_INTERVAL_MS = 20;
 
 export function serveLiveEvents(context: Context, httpServer: HttpServer, channel: NewsChannel) {
   const { db, now } = context;
@@ -81,17 +85,14 @@ export function serveLiveEvents(context: Context, httpServer: HttpServer, channe
     );
   }
 
-  // One round at a time, so that an older state never overtakes a newer. Repeats wait as one.
-  const waiting = new Map<string, LocationNews | UserNews>();
-  const oneAtATime = pLimit(1);
-  channel.listen(async (news) => {
+  // One round at a time, so that an older state never overtakes a newer.
+  const enqueueNews = createCoalescingQueue<LocationNews | UserNews>(
+    (round) => Promise.all([tell(round), sleep(MIN_ROUND_INTERVAL_MS)]),
+    context.background,
+  );
+  channel.listen((news) => {
     if (io.sockets.sockets.size === 0) return;
-    for (const item of news) if (!('chargerId' in item)) waiting.set(JSON.stringify(item), item);
-    await oneAtATime(async () => {
-      const round = [...waiting.values()];
-      waiting.clear();
-      if (round.length > 0) await tell(round);
-    });
+    for (const item of news) if (!('chargerId' in item)) enqueueNews(item);
   });
 
   // Closing the transports, unlike a disconnect, lets the apps reconnect by themselves.

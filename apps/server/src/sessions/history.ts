@@ -7,7 +7,7 @@ import {
   type SessionQuery,
 } from '@lowtide/contract';
 import { addAmounts, baselineSpan, powerCurve, round, toIso, toIsoSpan } from '@lowtide/core';
-import { and, count, desc, eq, gt, lte, or, sql, sum } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gt, lte, or, sql, sum } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { sessions, type SessionRow } from '../db/schema';
@@ -26,7 +26,10 @@ const ownedBy = (locationId: string, carId?: string) =>
 
 const orNull = (at: number | null) => (at === null ? null : toIso(at));
 
-const sessionView = (row: SessionRow): Session =>
+const { prices, hours, ...summaryColumns } = getTableColumns(sessions);
+type SummaryRow = Pick<SessionRow, keyof typeof summaryColumns>;
+
+const sessionView = (row: SummaryRow): Session =>
   Session.parse({
     ...row,
     pluggedInAt: toIso(row.pluggedInAt),
@@ -77,7 +80,7 @@ async function activeSessions(context: Context, locationId: string, carId?: stri
   return current.filter((row) => !carId || row.carId === carId).map(sessionView);
 }
 
-const cursorOf = ({ startedAt, id }: SessionRow) => `${startedAt}_${id}`;
+const cursorOf = ({ startedAt, id }: SummaryRow) => `${startedAt}_${id}`;
 
 function olderThan(cursor: string) {
   const [, startedAt, id] = /^(\d{1,13})_(.+)$/.exec(cursor) ?? [];
@@ -94,7 +97,7 @@ export async function sessionPage(
   // Active ones are read first: one that ends in between is then seen twice, never missed.
   const active = cursor || month ? [] : await activeSessions(context, locationId, carId);
   const rows = await context.db
-    .select()
+    .select(summaryColumns)
     .from(sessions)
     .where(
       and(
@@ -124,7 +127,7 @@ export async function sessionsOfMonth(
   carId?: string,
 ) {
   const rows = await context.db
-    .select()
+    .select(summaryColumns)
     .from(sessions)
     .where(and(ownedBy(locationId, carId), isFinished, eq(sessions.month, month)))
     .orderBy(sessions.startedAt);

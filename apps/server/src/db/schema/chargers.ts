@@ -118,6 +118,8 @@ export const commands = pgTable(
     requestedBy: text().notNull(),
     status: text().$type<ChargeCommand['status']>().notNull().default('pending'),
     released: boolean().notNull(),
+    /** A driver's command cannot be released until this one is answered. */
+    blocksDriver: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     sentAt: instant(),
   },

@@ -58,6 +58,20 @@ export const sessions = pgTable(
   },
   (table) => [
     index().on(table.locationId, table.startedAt, table.id),
+    // Covers the month totals, which would otherwise read every wide row.
+    index('month_totals').on(
+      table.locationId,
+      table.month,
+      table.currency,
+      table.carId,
+      table.status,
+      table.energyKwh,
+      table.cost,
+      table.baselineCost,
+      table.savings,
+      table.pricesMissing,
+      table.readingsMissing,
+    ),
     index().on(table.connectorId, table.startedAt),
     index().on(table.carId, table.startedAt),
     uniqueIndex('one_active_session')

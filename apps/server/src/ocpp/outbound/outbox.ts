@@ -2,8 +2,8 @@
 import { RESPONSE_TIMEOUT_MS, SECOND } from '@lowtide/core';
 import ocppRpc, { RPCClient } from 'ocpp-rpc';
 import pLimit from 'p-limit';
-import { findCharger } from '../../chargers/stations';
-import { changeStation, type ChargerRef } from '../../charging/changes';
+import { findCharger, type Station } from '../../chargers/stations';
+import { changeAndPlan, changeStation, type ChargerRef } from '../../charging/changes';
 import { claimCommand, deadlineOf, PLANNER } from '../../charging/commands';
 import { settleCommand, type Outcome } from '../../charging/outcomes';
 import type { Context } from '../../context';
@@ -57,6 +57,17 @@ export function createOutbox(
     }
   }
 
+  async function recordOutcome(command: CommandRow, outcome: Outcome) {
+    async function settleAtStation(inside: Context, station: Station | undefined) {
+      const connector = station?.connectors.find(({ id }) => id === command.connectorId);
+      if (connector) await settleCommand(inside, connector, command, outcome);
+    }
+    if (!command.blocksDriver) return changeStation(context, charger, settleAtStation);
+    return changeAndPlan(context, charger.locationId, async (inside) =>
+      settleAtStation(inside, await findCharger(inside, charger.id)),
+    );
+  }
+
   async function sendCommands(driversOnly: boolean) {
     while (isOpen()) {
       hasNews = false;
@@ -66,10 +77,7 @@ export function createOutbox(
       // A driver's command gets its full time: the charger may yet come back and show that it obeyed.
       if (outcome === 'timeout' && command.requestedBy !== PLANNER && now() < deadlineOf(command))
         continue;
-      await changeStation(context, charger, async (inside, { connectors }) => {
-        const connector = connectors.find(({ id }) => id === command.connectorId);
-        if (connector) await settleCommand(inside, connector, command, outcome);
-      });
+      await recordOutcome(command, outcome);
     }
   }
 
