@@ -103,3 +103,34 @@ test('a screen that failed to load recovers on Retry', async () => {
   await pressElement('Retry');
   expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
 });
+
+test('Retry after a failed "Don’t charge this time" sends Stop again', async () => {
+  const server = await renderApp({
+    editResources: (resources) =>
+      Object.assign(resources['/commands/start'], { kind: 'stop', status: 'timeout' }),
+  });
+  await pressElement('Don’t charge this time');
+  await pressElement('Retry');
+  expect(
+    server.requests.filter(({ url }) => url.endsWith('/commands')).map(({ data }) => data),
+  ).toEqual([{ kind: 'stop' }, { kind: 'stop' }]);
+});
+
+test('input in a closed sheet is gone when it reopens', async () => {
+  await renderApp();
+  await pressElement('More', 'tab');
+  await pressElement('Load management');
+  await pressElement('Edit the fuse');
+  await fillField('Main fuse', '63');
+  await pressElement('Close');
+  await pressElement('Edit the fuse');
+  expect(screen.getByLabelText('Main fuse')).toHaveDisplayValue('25');
+});
+
+test('the Strategy tab shows that it has unsaved input', async () => {
+  await renderApp();
+  await pressElement('Strategy', 'tab');
+  await fillField('Highest price', '0,15');
+  await pressElement('Home', 'tab');
+  expect(screen.getByRole('tab', { name: 'Unsaved' })).toBeOnTheScreen();
+});

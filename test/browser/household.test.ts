@@ -146,3 +146,14 @@ test('a saved car appears in the list', async ({ app, home }) => {
   await app.tapButton('Save car');
   await expect(app.getButton(/Volvo EX30 69\skWh/)).toBeVisible();
 });
+
+test('deleting a location after editing a field returns to Devices', async ({ app, home }) => {
+  await openFromMore(app, home.owner, 'Devices');
+  await app.tapButton('SE3');
+  await app.fillField('Name', 'Renamed');
+  await app.tapButton('Delete location');
+  await expect(app.getText('Delete Home?')).toBeVisible();
+  await app.tapButton('Delete location');
+  await expect(app.getButton('Add a location')).toBeVisible();
+  await expect(app.getButton('SE3')).toBeHidden();
+});

@@ -1,11 +1,13 @@
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
-import type { Database } from './db/database';
+import { runTransaction, type Database } from './db/database';
 import type { News } from './live/news';
 
 /** What every part of the server works with. */
 export interface Context {
   db: Database;
+  pool: pg.Pool;
   now: Clock['now'];
   log: Logger;
   publicUrl: string;
@@ -17,13 +19,13 @@ export interface Context {
   background: (work: Promise<unknown>) => void;
 }
 
-/** Runs `work` in one transaction. What it announces or wakes waits for the commit. */
+/** Runs `work` in a new transaction. What it announces or wakes waits for the commit. */
 export async function transact<Result>(
   context: Context,
   work: (inside: Context) => Promise<Result>,
 ): Promise<Result> {
   const afterCommit: (() => void)[] = [];
-  const result = await context.db.transaction((db) =>
+  const result = await runTransaction(context.pool, (db) =>
     work({
       ...context,
       db,

@@ -49,6 +49,7 @@ export async function startServer(options: ServerOptions) {
   const news = await openNewsChannel(databaseUrl, (work) => void background.run(work));
   const context: Context = {
     db,
+    pool,
     now,
     log,
     publicUrl,
@@ -62,7 +63,7 @@ export async function startServer(options: ServerOptions) {
   const jobs = await startJobs(context, pool, options);
 
   const app = await createHttpApp(
-    { ...context, pool, push: options.push, areas: feeds.areas, poll: poller.poll },
+    { ...context, push: options.push, areas: feeds.areas, poll: poller.poll },
     options.trustProxy,
   );
   const live = serveLiveEvents(context, app.server, news);

@@ -4,7 +4,7 @@ export interface PriceArea {
   /** ISO 3166 alpha-2. */
   country: string;
   timeZone: string;
-  /** What the people who live there pay in. The feeds quote every area in euros. */
+  /** The default for a location. It is EUR where a kWh in the local currency costs more than the highest price limit. */
   currency: string;
 }
 
@@ -31,7 +31,7 @@ export const priceAreas: readonly PriceArea[] = [
   area('FR', 'France', 'FR', 'Europe/Paris', 'EUR'),
   area('GR', 'Greece', 'GR', 'Europe/Athens', 'EUR'),
   area('HR', 'Croatia', 'HR', 'Europe/Zagreb', 'EUR'),
-  area('HU', 'Hungary', 'HU', 'Europe/Budapest', 'HUF'),
+  area('HU', 'Hungary', 'HU', 'Europe/Budapest', 'EUR'),
   area('IE-SEM', 'Ireland (SEM)', 'IE', 'Europe/Dublin', 'EUR'),
   area('IT-Calabria', 'Italy (Calabria)', 'IT', 'Europe/Rome', 'EUR'),
   area('IT-Centre-North', 'Italy (Centre-North)', 'IT', 'Europe/Rome', 'EUR'),
@@ -43,7 +43,7 @@ export const priceAreas: readonly PriceArea[] = [
   area('LT', 'Lithuania', 'LT', 'Europe/Vilnius', 'EUR'),
   area('LV', 'Latvia', 'LV', 'Europe/Riga', 'EUR'),
   area('ME', 'Montenegro', 'ME', 'Europe/Podgorica', 'EUR'),
-  area('MK', 'North Macedonia', 'MK', 'Europe/Skopje', 'MKD'),
+  area('MK', 'North Macedonia', 'MK', 'Europe/Skopje', 'EUR'),
   area('NL', 'Netherlands', 'NL', 'Europe/Amsterdam', 'EUR'),
   area('NO1', 'Norway (Oslo)', 'NO', 'Europe/Oslo', 'NOK'),
   area('NO2', 'Norway (Kristiansand)', 'NO', 'Europe/Oslo', 'NOK'),
@@ -53,7 +53,7 @@ export const priceAreas: readonly PriceArea[] = [
   area('PL', 'Poland', 'PL', 'Europe/Warsaw', 'PLN'),
   area('PT', 'Portugal', 'PT', 'Europe/Lisbon', 'EUR'),
   area('RO', 'Romania', 'RO', 'Europe/Bucharest', 'RON'),
-  area('RS', 'Serbia', 'RS', 'Europe/Belgrade', 'RSD'),
+  area('RS', 'Serbia', 'RS', 'Europe/Belgrade', 'EUR'),
   area('SE1', 'Sweden (Luleå)', 'SE', 'Europe/Stockholm', 'SEK'),
   area('SE2', 'Sweden (Sundsvall)', 'SE', 'Europe/Stockholm', 'SEK'),
   area('SE3', 'Sweden (Stockholm)', 'SE', 'Europe/Stockholm', 'SEK'),

@@ -31,6 +31,7 @@ export const Outlook = z.enum([
   'noMode',
   'nothingPlanned',
   // Something needs the driver.
+  'stopping',
   'carAsleep',
   'needsReplug',
   'tooStrongForFuse',

@@ -1,3 +1,4 @@
+import { HOUR } from '@lowtide/core';
 import { expect, test } from 'vitest';
 import { callsOf } from '../../support/night';
 import { chargingFrom, watts, wh, wiredCharger, wiredHome } from '../../support/wire';
@@ -95,4 +96,30 @@ test("no charger can touch another's transaction", async () => {
     await other.stop(70, 1120);
   }
   expect(await home.sessions()).toMatchObject([{ status: 'active', energyKwh: 0 }]);
+});
+
+test('a transaction replayed after the status Available leaves no car plugged in', async () => {
+  const { box } = await wiredHome();
+  await box.boot(7200, 'Available');
+  await box.start(0, 1000);
+  await box.stop(3600, 11_000);
+  expect(await box.shown()).toMatchObject({ state: 'available', pluggedInAt: null });
+});
+
+test('a stop and a start replayed after the status Charging leave the connector charging', async () => {
+  const { box } = await chargingFrom(1000);
+  await box.status(150, 'Charging');
+  await box.stop(60, 1100);
+  await box.start(90, 1100);
+  expect(await box.shown()).toMatchObject({ state: 'charging' });
+});
+
+test('a charger that has been offline for a day can be deleted despite its open session', async () => {
+  const { world, home, box } = await chargingFrom(1000);
+  await box.sample(600, [wh(2000)]);
+  await world.runFor(25 * HOUR, 25 * HOUR);
+  await home.owner.delete(`/chargers/${box.id}`);
+  expect(await home.sessions()).toMatchObject([
+    { status: 'completed', energyKwh: 1, incomplete: true },
+  ]);
 });

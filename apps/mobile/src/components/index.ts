@@ -25,5 +25,6 @@ export * from './screen/Screen';
 export * from './screen/StackHeader';
 export * from './screen/states';
 export * from './sheets/ConfirmSheet';
+export * from './sheets/FormSheet';
 export * from './sheets/PickerSheet';
 export * from './sheets/Sheet';

@@ -39,6 +39,7 @@ const STYLES_BY_OUTLOOK: Record<Outlook, OutlookStyle> = {
   waitingForFuse: WAITING,
   full: DONE,
   targetReached: DONE,
+  stopping: WARNING,
   stopped: WARNING,
   noMode: WARNING,
   nothingPlanned: WARNING,
@@ -60,6 +61,7 @@ export function usePlanSummary(plan: Plan, { timeZone, currency }: Location) {
   function describeTarget() {
     if (!target) return '';
     const values = { time: formatTime(target.readyAt), energy: formatKwh(target.remainingKwh) };
+    if (Date.parse(target.readyAt) <= now) return t('plan.overdue', values);
     if (target.shortfallKwh > 0)
       return t('plan.shortfall', { ...values, energy: formatKwh(target.shortfallKwh) });
     if (target.provisional || target.cost === null) return t('plan.provisional', values);
@@ -70,12 +72,17 @@ export function usePlanSummary(plan: Plan, { timeZone, currency }: Location) {
   }
 
   const style = STYLES_BY_OUTLOOK[outlook];
+  // While something blocks charging, the plan cannot promise its target.
+  const isFollowingPlan = style === CHARGING || style === WAITING || outlook === 'shortOfTime';
+  if (isFollowingPlan && plan.slots.length > 0 && !nextPeriod) {
+    const text = t('plan.outdated');
+    return { ...IDLE, text, reasonText: text, targetText: '' };
+  }
+
   const reasonText = t(`plan.outlooks.${outlook}`, {
     start: formatRelativeTime(nextPeriod?.from ?? now, now),
     end: formatRelativeTime(nextPeriod?.to ?? now, now),
   });
-  // While something blocks charging, the plan cannot promise its target.
-  const isFollowingPlan = style === CHARGING || style === WAITING || outlook === 'shortOfTime';
   const targetText = describeTarget();
   return {
     ...(target?.shortfallKwh ? WARNING : style),

@@ -11,7 +11,7 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { describeError, parseError } from '@/i18n/errors';
 
-interface SchemaFormOptions<Values extends FieldValues, Output> {
+export interface SchemaFormOptions<Values extends FieldValues, Output> {
   /** One of the contract's input schemas, so that the form and the server apply the same rules. */
   schema: z.ZodType<Output> | ((values: Values) => z.ZodType<Output>);
   /** When these change, the fields that the user has not edited follow them. */

@@ -7,7 +7,9 @@ import {
   wallClock,
   type Interval,
 } from '@lowtide/core';
-import { format, parseISO, type Locale } from 'date-fns';
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 export type DateFormatters = ReturnType<typeof createDateFormatters>;

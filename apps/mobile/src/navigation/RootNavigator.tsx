@@ -54,7 +54,12 @@ function SignedInNavigator() {
     return (
       <>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Session" component={SessionScreen} />
+        {/* A drag across the chart must not navigate back. */}
+        <Stack.Screen
+          name="Session"
+          component={SessionScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="AddCharger" component={AddChargerScreen} />
         <Stack.Screen name="Charger" component={ChargerScreen} />

@@ -18,7 +18,7 @@ const DISC_SIZE = 54;
 /** Screens end at the capsule's vertical center, where it hides their edge. */
 const DISC_OVERHANG = sizes.tabBarOverlap - CAPSULE_HEIGHT / 2;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -31,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
         const isFocused = index === state.index;
+        const badge = isFocused ? undefined : descriptors[route.key]?.options.tabBarBadge;
         const tone = isFocused ? 'green' : 'neutral';
         const icon = isFocused ? TAB_ICONS[name] : (`${TAB_ICONS[name]}-outline` as const);
         return (
@@ -50,8 +51,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 <Icon name={icon} tone={tone} />
               </View>
             )}
-            <Text variant="tag" tone={tone} numberOfLines={1} allowFontScaling={false}>
-              {t(`tabs.${name}`)}
+            <Text
+              variant="tag"
+              tone={badge ? 'amber' : tone}
+              numberOfLines={1}
+              allowFontScaling={false}
+            >
+              {badge ?? t(`tabs.${name}`)}
             </Text>
           </Touchable>
         );

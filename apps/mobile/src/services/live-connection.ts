@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoStateType } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import type { LiveEvent, LiveListener } from './adapters';
@@ -37,10 +37,13 @@ export function openLiveConnection(serverUrl: string, token: string, listener: L
     if (reason !== 'io client disconnect') handleFailure();
   });
 
-  // A socket that loses its network stays open until its ping times out, so replace it at once.
-  const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected !== false || !socket.connected) return;
-    listener.onStatusChange('offline');
+  // A socket whose network is lost or replaced stays open until its ping times out.
+  let previousNetworkType: NetInfoStateType | undefined;
+  const unsubscribeNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {
+    const isHandover = previousNetworkType !== undefined && type !== previousNetworkType;
+    previousNetworkType = type;
+    if (!socket.connected || (isConnected !== false && !isHandover)) return;
+    listener.onStatusChange(isConnected ? 'connecting' : 'offline');
     socket.disconnect().connect();
   });
 

@@ -8,12 +8,14 @@ import { useGetMembersQuery } from './api/members-api';
 import { useGetMarketQuery, usePricePoints } from './api/prices-api';
 import { useGetMonthTotalsQuery, useGetSessionsInfiniteQuery } from './api/sessions-api';
 import { useGetStrategyQuery } from './api/strategy-api';
+import { useRetryOfFailedQueries } from './live-updates';
 
 /**
  * Subscribes to the data of every screen, so that each opens at once and works offline. RTK Query
  * refetches an invalidated entry only if it has a subscriber, and otherwise deletes it.
  */
 export function CacheSubscriptions() {
+  useRetryOfFailedQueries();
   useGetUserQuery();
   useGetAlertsQuery();
   useGetMarketQuery();

@@ -1,7 +1,7 @@
 /** Applies the server's live events to the cache. */
 import type { LivePayloads, Session } from '@lowtide/contract';
 import { original } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { copyWithStructuralSharing, QueryStatus } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import type { LiveEvent } from '@/services/adapters';
 import type { AppThunk } from '.';
@@ -10,9 +10,14 @@ import { chargersApi } from './api/chargers-api';
 import { sessionsApi } from './api/sessions-api';
 import { signedOut } from './auth-slice';
 import { connectionChanged, eventReceived } from './connection-slice';
-import { useAppDispatch, useAppSelector } from './hooks';
+import { useAppDispatch, useAppSelector, useIsOnline } from './hooks';
 
 const { invalidateTags } = baseApi.util;
+
+const RETRY_INTERVAL_MS = 10_000;
+
+/** Leaves out session details, which have no subscriber and would be deleted. Their screen refetches them. */
+const refetchAll = () => invalidateTags(TAG_TYPES.filter((tagType) => tagType !== 'Session'));
 
 /** Keeps the identity of unchanged values, so that a meter reading does not redraw the plan. */
 function assignChanges(draft: object, update: object) {
@@ -113,7 +118,7 @@ const connectLiveUpdates =
       onUnauthorized: () => dispatch(signedOut({ isTokenRejected: true })),
       onStatusChange(status) {
         dispatch(connectionChanged({ status, at: Date.now() }));
-        if (status === 'online') dispatch(invalidateTags([...TAG_TYPES]));
+        if (status === 'online') dispatch(refetchAll());
       },
     });
 
@@ -121,4 +126,20 @@ export function useLiveUpdates() {
   const dispatch = useAppDispatch();
   const token = useAppSelector(({ auth }) => auth.token);
   useEffect(() => (token ? dispatch(connectLiveUpdates(token)) : undefined), [dispatch, token]);
+}
+
+/** Without this, a request that failed while the socket stayed up would leave old data looking live. */
+export function useRetryOfFailedQueries() {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const hasFailedQuery = useAppSelector(({ api }) =>
+    Object.values(api.queries).some(
+      (query) => query?.status === QueryStatus.rejected && query.endpointName !== 'getSession',
+    ),
+  );
+  useEffect(() => {
+    if (!isOnline || !hasFailedQuery) return;
+    const timer = setTimeout(() => dispatch(refetchAll()), RETRY_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, isOnline, hasFailedQuery]);
 }

@@ -15,6 +15,9 @@ export const sizes = {
   tabBarOverlap: 48,
 } as const;
 
+/** The largest system text scale that the layouts are designed for. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const opacities = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const typography = {

@@ -60,9 +60,15 @@ export function accountRoutes(api: Api, context: RouteContext) {
           throw new Refusal('wrongPassword', 'currentPassword');
         await quotas.signIns.refund(user.email);
       }
-      const changed = await updateUser(context, user.id, { passwordHash: await hash(password) });
-      await revokeTokens(context, user.id, ne(tokens.hash, caller.tokenHash));
-      return userView(context, changed);
+      const passwordHash = await hash(password);
+      return transact(context, async (inside) => {
+        await lockUser(inside, user.id);
+        // A code sign-in may have revoked the caller's token while the password was being hashed.
+        if ((await inside.db.$count(tokens, eq(tokens.hash, caller.tokenHash))) === 0)
+          throw new Refusal('signedOut');
+        await revokeTokens(inside, user.id, ne(tokens.hash, caller.tokenHash));
+        return userView(inside, await updateUser(inside, user.id, { passwordHash }));
+      });
     },
   );
 

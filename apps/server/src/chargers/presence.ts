@@ -34,9 +34,11 @@ export async function updatePresence(
     .select({ id: chargers.id, locationId: chargers.locationId })
     .from(chargers)
     .where(sql`${chargers.online} <> (${chargers.lastSeenAt} > ${toIso(silentSince)})`);
-  for (const charger of changed) {
-    await changeStation(context, charger, async (inside, station) => {
-      await updateStation(inside, station, { online: (station.lastSeenAt ?? 0) > silentSince });
-    });
-  }
+  await Promise.all(
+    changed.map((charger) =>
+      changeStation(context, charger, (inside, station) =>
+        updateStation(inside, station, { online: (station.lastSeenAt ?? 0) > silentSince }),
+      ),
+    ),
+  );
 }

@@ -100,6 +100,10 @@ export async function tryNextForm(context: Context, station: Station) {
     strayProfiles: profileForm === 'none' ? 'clearWhenSafe' : null,
   });
   await withdrawUnsent(context.db, station.id);
+  // An answer to a profile in the old form must not count for or against the new form.
+  for (const { id, schedule } of await pendingCommands(context, [station])) {
+    if (schedule) await updateCommandRow(context.db, { id, status: 'timeout' });
+  }
   await forgetLimits(context, station);
 }
 

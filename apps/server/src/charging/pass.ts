@@ -35,14 +35,14 @@ export async function runPass(context: Context, locationId: string) {
 
   const stations = await stationsAt(context, locationId);
   const connectors = connectorsOf(stations);
+  for (const station of stations) {
+    if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
+  }
   const pending = await withoutOverdue(
     context,
     connectors,
     await pendingCommands(context, stations),
   );
-  for (const station of stations) {
-    if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
-  }
 
   const site = await siteFacts(context, location);
   const decision = decide(

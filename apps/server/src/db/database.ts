@@ -12,6 +12,8 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+const CASING = 'snake_case';
+
 /** Connects and migrates. */
 export async function openDatabase(connectionString: string, log: Logger) {
   const pool = new pg.Pool({
@@ -35,7 +37,21 @@ export async function openDatabase(connectionString: string, log: Logger) {
   } finally {
     client.release(true);
   }
-  return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
+  return { pool, db: drizzle(pool, { casing: CASING }) };
+}
+
+/** Each Drizzle instance has its own cache of column names, so one is kept for each connection. */
+const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+/** Checks out the connection itself, because Drizzle never releases one on which BEGIN fails. */
+export async function runTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: Database) => Promise<Result>,
+) {
+  const client = await pool.connect();
+  const db = databasesByClient.get(client) ?? drizzle(client, { casing: CASING });
+  databasesByClient.set(client, db);
+  return db.transaction(work).finally(() => client.release());
 }
 
 /** The job queue's own log lines quote errors whole; `jobs.ts` logs failures without their data. */

@@ -7,7 +7,6 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import type pg from 'pg';
 import { accountRoutes } from '../accounts/account-routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
 import { alertRoutes } from '../alerts/routes';
@@ -41,11 +40,8 @@ const routes = [
   priceRoutes,
 ];
 
-export async function createHttpApp(
-  { pool, ...rest }: Omit<RouteContext, 'quotas'> & { pool: pg.Pool },
-  trustProxy: string,
-) {
-  const context = { ...rest, quotas: createQuotas(pool) };
+export async function createHttpApp(base: Omit<RouteContext, 'quotas'>, trustProxy: string) {
+  const context = { ...base, quotas: createQuotas(base.pool) };
 
   function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
     const { status, retryAfterSeconds, reply: body } = refusalFor(error);

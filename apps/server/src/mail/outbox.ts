@@ -1,6 +1,7 @@
 import type { Language } from '@lowtide/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { digest } from '../secrets';
 
 /** What is to go out. Each is a stored job, tried again until it is delivered. */
 export interface Deliveries {
@@ -14,7 +15,9 @@ export async function enqueue<Kind extends keyof Deliveries>(
   kind: Kind,
   payload: Deliveries[Kind],
 ) {
+  const json = JSON.stringify(payload);
+  // The key replaces an equal job that waits for a retry, whose code would invalidate this one's.
   await db.execute(
-    sql`select graphile_worker.add_job(${kind}, ${JSON.stringify(payload)}::json, max_attempts => 100)`,
+    sql`select graphile_worker.add_job(${kind}, ${json}::json, max_attempts => 100, job_key => ${digest(kind + json)})`,
   );
 }

@@ -86,13 +86,20 @@ export const meterAfterStart = (meter: Meter, opening: RegisterReading): Meter =
   count: openCount(opening),
 });
 
+/** Less than this may be a full car topping up, which says nothing about its usual power. */
+const MIN_REPRESENTATIVE_KWH = 5;
+
 /** A car that was slow is planned at its best pace next time, or it would be late every night. */
-export const meterAfterUnplug = (meter: Meter): Meter => ({
-  ...blankMeter,
-  takesKw: meter.takesKw === null ? null : Math.max(meter.takesKw, meter.peakKw),
-  takesPhases: meter.takesPhases,
-  reportsCurrent: meter.reportsCurrent,
-});
+export function meterAfterUnplug(meter: Meter): Meter {
+  const wasSlow = meter.takesKw !== null || meter.takesPhases === 1;
+  const isRepresentative = deliveredKwh(meter) >= MIN_REPRESENTATIVE_KWH;
+  // `takesPhases` is not kept: the next car would be offered one phase, and could never show that it takes three.
+  return {
+    ...blankMeter,
+    takesKw: wasSlow && isRepresentative ? Math.max(meter.takesKw ?? 0, meter.peakKw) : null,
+    reportsCurrent: meter.reportsCurrent,
+  };
+}
 
 export function takeReading(
   meter: Meter,
@@ -150,7 +157,8 @@ function learnCar(meter: Meter, draw: Draw, from: number, setting: MeterSetting)
   const rampedUp = from - (meter.count?.opening.at ?? from) >= RAMP_MS && later.length === 0;
   if (!rampedUp || Math.min(draw.kw, meter.draw?.kw ?? 0) <= DRAWING_KW) return {};
 
-  const takesPhases = offer?.phases === 1 && !meter.takesPhases ? null : phasesSeen();
+  // Drawing on one phase says nothing about a car that was offered only one.
+  const takesPhases = offer?.phases === 1 && phasesSeen() === 1 ? meter.takesPhases : phasesSeen();
   const offeredKw = offer
     ? toKw(offer.amps, takesPhases === 1 ? 1 : offer.phases, supply)
     : Infinity;

@@ -1,5 +1,6 @@
 /** OCPP 1.6 reports a full car and a sleeping car alike. What came before tells them apart. */
-import { offeredSince } from '../schedule';
+import { OBEY_MS } from '../metering/meter';
+import { ampsAt, offeredSince } from '../schedule';
 import { MINUTE, SECOND } from '../time';
 import type { ConnectorFacts } from './facts';
 
@@ -17,10 +18,16 @@ function offerBegan({ held, transactionStartedAt }: ConnectorFacts, at: number):
 
 /** A car is full when it stops by itself in the middle of an offer that it has drawn from. */
 export function fullnessOf(connector: ConnectorFacts): ConnectorFacts['fullness'] {
-  const { status, statusAt, fullness, meter } = connector;
+  const { status, statusAt, fullness, meter, held, pendingLimit } = connector;
   if (status === 'charging') return fullness && 'toppingUp';
+  // Some chargers report a pause as SuspendedEV, before their answer to the limit arrives.
+  const isPausing = [held, pendingLimit?.schedule].some(
+    (schedule) => schedule && ampsAt(schedule, statusAt + OBEY_MS) === 0,
+  );
   const began = offerBegan(connector, statusAt) ?? Infinity;
-  return status === 'suspendedByCar' && (meter.drewAt ?? 0) > began ? 'full' : fullness;
+  return status === 'suspendedByCar' && !isPausing && (meter.drewAt ?? 0) > began
+    ? 'full'
+    : fullness;
 }
 
 /** When to withdraw the offer for a moment, if the car goes on ignoring it. */

@@ -76,3 +76,51 @@ test('the plans of two cars never exceed the available power together', () => {
     }),
   );
 });
+
+/** Decides for one plugged-in car in Immediate mode. */
+function decideForCar(chargerFacts, connectorFacts = {}, mainFuseAmps = 16) {
+  const connector = { ...idleConnector, status: 'preparing', pluggedInAt: 0, ...connectorFacts };
+  return decide(
+    {
+      supply: { mainFuseAmps, phases: 3, voltage: 230 },
+      timeZone: 'UTC',
+      coordinates: null,
+      strategy: { mode: 'immediate', savedAt: 0 },
+      prices: [],
+      chargers: [{ ...soundCharger, maxKw: 11, ...chargerFacts, connectors: [connector] }],
+    },
+    HOUR,
+  ).connectors[0];
+}
+
+test('a charger that only takes a TxProfile is not started if its full current exceeds the fuse', () => {
+  expect(decideForCar({ maxKw: 22, profileForm: 'transaction', formAcceptedAt: 0 })).toMatchObject({
+    action: null,
+    plan: { outlook: 'tooStrongForFuse' },
+  });
+});
+
+test('a 7.4 kW charger that takes no limit counts as 32 A on one phase', () => {
+  expect(decideForCar({ maxKw: 7.4, profileForm: 'none' }).action).toBeNull();
+});
+
+test('Start opens a transaction for a car that was full', () => {
+  const pendingAction = { kind: 'start', at: HOUR, byDriver: true, released: false };
+  expect(
+    decideForCar({ profileForm: 'none' }, { fullness: 'full', pendingAction }, 25).action,
+  ).toBe('start');
+});
+
+test('SuspendedEV just before a pause is accepted does not mean that the car is full', () => {
+  const held = [
+    { from: 0, amps: 14.4, phases: 3 },
+    { from: HOUR, amps: 0, phases: 3 },
+  ];
+  const meter = { ...idleConnector.meter, drewAt: HOUR - MINUTE };
+  expect(
+    decideForCar(
+      {},
+      { status: 'suspendedByCar', statusAt: HOUR - 1000, transactionStartedAt: 0, held, meter },
+    ).fullness,
+  ).toBeNull();
+});

@@ -77,15 +77,18 @@ function outletOf(
     running: isRunning(connector),
     phases: phasesOf(connector),
     chargerAmps: amps,
-    unlimitedAmps: ceilAmps(Math.max(amps, meter.peakAmps)),
+    // A 7.4 kW charger may put all of its power on one phase, whatever the car can take.
+    unlimitedAmps: ceilAmps(
+      Math.max(chargerAmps(supply, charger.maxKw, meter.takesPhases ?? 1), meter.peakAmps),
+    ),
     deliveredKwh: deliveredKwh(meter) + sinceLastReadingKwh(connector, charger, supply, now),
   };
 }
 
-/** A profile for one transaction cannot be tried before there is one. */
+/** A charger that only takes a TxProfile starts each transaction without a limit. */
 export const takesLimits = (connector: ConnectorFacts, charger: ChargerFacts) =>
   charger.profileForm === 'transaction'
-    ? charger.formAcceptedAt !== null || connector.transactionStartedAt !== null
+    ? connector.transactionStartedAt !== null
     : charger.profileForm !== 'none';
 
 function controlOf(connector: ConnectorFacts, charger: ChargerFacts, now: number): Control {

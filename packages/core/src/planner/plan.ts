@@ -72,7 +72,7 @@ function obstacleOf(outlet: Outlet, { span, capacity }: Timetable): Outlook | nu
   if (!outlet.usable) return 'unplugged';
   if (status === 'finishing' && outlet.startSetback?.failed) return 'needsReplug';
   if (control === 'fixed') return 'notObeying';
-  if (outlet.override === 'stop') return 'stopped';
+  if (outlet.override === 'stop') return status === 'charging' ? 'stopping' : 'stopped';
   if (outlet.fullness === 'full') return 'full';
   if (running && isAsleep(outlet, span.from)) return 'carAsleep';
   if (control === 'switched' && !fitsUnlimited(outlet, [], capacity.supply))

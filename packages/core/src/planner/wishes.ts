@@ -38,9 +38,10 @@ export function wishesOf(outlet: Outlet, facts: LocationFacts, ahead: Interval):
 
   if (!outlet.usable || outlet.override === 'stop') return [];
   // A full car keeps what nobody else wants, so that it can show when it wants more.
-  if (outlet.fullness === 'full')
-    return outlet.running ? wish('full', [{ ...ahead, rank: RANK.full }]) : [];
+  if (outlet.fullness === 'full' && outlet.running)
+    return wish('full', [{ ...ahead, rank: RANK.full }]);
   if (outlet.override === 'start') return wish('manual');
+  if (outlet.fullness === 'full') return [];
   if (!strategy) return outlet.running || outlet.betweenTransactions ? wish('selfStarted') : [];
   if (pricesMissing(facts, ahead.from)) return wish('pricesMissing');
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { describeError } from '@/i18n/errors';
 import { radii, sizes, spacing, useColors, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -29,6 +30,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const backgroundColor = useColors()[tone].tint;
+  useAnnouncement(tone === 'red' ? text : undefined);
   return (
     <Row role={tone === 'red' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} tone={tone} />

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type TextVariant, type Tone } from '@/theme';
+import { MAX_FONT_SCALE, typography, useColors, type TextVariant, type Tone } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', tone, align, grow, style, ...props }: T
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={typography[variant].fontSize > 18 ? 1.2 : 1.6}
+      maxFontSizeMultiplier={typography[variant].fontSize > 18 ? 1.2 : MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

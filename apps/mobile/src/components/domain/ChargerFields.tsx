@@ -2,9 +2,8 @@ import { ChargerInput } from '@lowtide/contract';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNumberFormatters } from '@/hooks/use-formatters';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useUpdateChargerMutation, type ChargerSummary } from '@/store/api/chargers-api';
-import { Sheet, SubmitButton, TextField, type SheetState } from '..';
+import { FormSheet, TextField, type SheetState } from '..';
 
 export function ChargerFields({ control }: { control: Control<{ name: string; maxKw: string }> }) {
   const { t } = useTranslation();
@@ -33,18 +32,15 @@ export function EditChargerSheet({
   const { t } = useTranslation();
   const { formatInput } = useNumberFormatters();
   const [updateCharger] = useUpdateChargerMutation();
-  const form = useSchemaForm({
-    schema: ChargerInput,
-    defaultValues: { name: charger.name, maxKw: formatInput(charger.maxKw) },
-    onSubmit: (fields) =>
-      updateCharger({ id: charger.id, ...fields })
-        .unwrap()
-        .then(sheet.close),
-  });
   return (
-    <Sheet sheet={sheet} title={t('charger.edit')}>
-      <ChargerFields control={form.control} />
-      <SubmitButton form={form} label={t('common.save')} />
-    </Sheet>
+    <FormSheet
+      sheet={sheet}
+      title={t('charger.edit')}
+      schema={ChargerInput}
+      defaultValues={{ name: charger.name, maxKw: formatInput(charger.maxKw) }}
+      onSubmit={(fields) => updateCharger({ id: charger.id, ...fields }).unwrap()}
+    >
+      {({ control }) => <ChargerFields control={control} />}
+    </FormSheet>
   );
 }

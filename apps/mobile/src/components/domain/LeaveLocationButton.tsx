@@ -3,7 +3,7 @@ import { useLeaveLocationMutation } from '@/store/api/locations-api';
 import { ConfirmButton } from '..';
 import type { LocationProps } from '../screen/LocationScreen';
 
-export function LeaveLocationButton({ location, onLeft }: LocationProps & { onLeft: () => void }) {
+export function LeaveLocationButton({ location, onLeft }: LocationProps & { onLeft?: () => void }) {
   const { t } = useTranslation();
   const [leaveLocation] = useLeaveLocationMutation();
   return (

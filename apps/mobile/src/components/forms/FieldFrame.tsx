@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 import { Column } from '../base/layout';
 import { Text } from '../base/Text';
@@ -20,6 +21,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<{ label: string; hint?: string; error?: string }>) {
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
-import { createStyles, sizes, spacing, typography, useColors } from '@/theme';
+import { createStyles, MAX_FONT_SCALE, sizes, spacing, typography, useColors } from '@/theme';
 import { Icon, type IconName } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
@@ -59,6 +59,7 @@ export function Input({
         ref={inputRef}
         aria-label={label}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         secureTextEntry={isPassword && !isRevealed}
         keyboardAppearance={colors.scheme}
         placeholderTextColor={colors.neutral.strong}

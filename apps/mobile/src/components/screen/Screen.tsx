@@ -2,6 +2,7 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { createStyles, sizes, spacing, type Spacing } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -22,6 +23,7 @@ export function Screen({ header, children }: PropsWithChildren<{ header?: ReactN
 export function useBottomInset() {
   const isInTab = use(TabBarLayoutContext) !== undefined;
   const insets = useSafeAreaInsets();
+  if (useIsKeyboardVisible()) return 0;
   return isInTab ? sizes.tabBarOverlap : insets.bottom + spacing.sm;
 }
 

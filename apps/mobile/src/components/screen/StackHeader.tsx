@@ -7,25 +7,25 @@ import { IconButton } from '../base/IconButton';
 import { Column, Row } from '../base/layout';
 import { Text } from '../base/Text';
 
-export function StackHeader({
-  title,
-  subtitle,
-  action,
-}: {
+interface StackHeaderProps {
   title: string;
   subtitle?: string;
   action?: ReactNode;
-}) {
+  /** Replaces the default, which pops the screen. */
+  onBack?: () => void;
+}
+
+export function StackHeader({ title, subtitle, action, onBack }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row gap="none" style={styles.header}>
       <Row style={styles.side}>
-        {navigation.canGoBack() && (
+        {(onBack ?? navigation.canGoBack()) && (
           <IconButton
             icon="chevron-back"
             label={t('common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={onBack ?? (() => navigation.goBack())}
           />
         )}
       </Row>

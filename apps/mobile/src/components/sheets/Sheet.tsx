@@ -40,8 +40,9 @@ export function Sheet({
   sheet,
   title,
   isFullHeight,
+  closesOnBackdrop = true,
   children,
-}: PropsWithChildren<SheetProps & { isFullHeight?: boolean }>) {
+}: PropsWithChildren<SheetProps & { isFullHeight?: boolean; closesOnBackdrop?: boolean }>) {
   const { t } = useTranslation();
   const { scheme } = useColors();
   const styles = useStyles();
@@ -64,7 +65,7 @@ export function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={sheet.close}
+          onPress={closesOnBackdrop ? sheet.close : () => Keyboard.dismiss()}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         <View style={[styles.panel, isFullHeight && styles.fullHeight]}>

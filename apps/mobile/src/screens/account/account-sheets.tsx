@@ -1,7 +1,6 @@
 import { PasswordInput, UserPatch, type User } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
-import { Sheet, SubmitButton, Text, TextField, type SheetState } from '@/components';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { FormSheet, Text, TextField, type SheetState } from '@/components';
 import { useSetPasswordMutation, useUpdateUserMutation } from '@/store/api/account-api';
 
 interface AccountSheetProps {
@@ -12,61 +11,60 @@ interface AccountSheetProps {
 export function NameSheet({ sheet, user }: AccountSheetProps) {
   const { t } = useTranslation();
   const [updateUser] = useUpdateUserMutation();
-  const form = useSchemaForm({
-    schema: UserPatch,
-    defaultValues: { displayName: user.displayName ?? '' },
-    onSubmit: (patch) => updateUser(patch).unwrap().then(sheet.close),
-  });
   return (
-    <Sheet sheet={sheet} title={t('account.changeName')}>
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('account.name')}
-        hint={t('account.nameHint')}
-        autoComplete="name"
-        onSubmitEditing={form.submitForm}
-      />
-      <SubmitButton form={form} label={t('common.save')} />
-    </Sheet>
+    <FormSheet
+      sheet={sheet}
+      title={t('account.changeName')}
+      schema={UserPatch}
+      defaultValues={{ displayName: user.displayName ?? '' }}
+      onSubmit={(patch) => updateUser(patch).unwrap()}
+    >
+      {({ control, submitForm }) => (
+        <TextField
+          control={control}
+          name="displayName"
+          label={t('account.name')}
+          hint={t('account.nameHint')}
+          autoComplete="name"
+          onSubmitEditing={submitForm}
+        />
+      )}
+    </FormSheet>
   );
 }
 
 export function PasswordSheet({ sheet, user }: AccountSheetProps) {
   const { t } = useTranslation();
   const [setPassword] = useSetPasswordMutation();
-  const form = useSchemaForm({
-    schema: PasswordInput,
-    defaultValues: { currentPassword: '', password: '' },
-    async onSubmit(passwords) {
-      await setPassword(passwords).unwrap();
-      form.resetForm();
-      sheet.close();
-    },
-  });
   return (
-    <Sheet
+    <FormSheet
       sheet={sheet}
       title={t(user.hasPassword ? 'account.changePassword' : 'account.setPassword')}
+      schema={PasswordInput}
+      defaultValues={{ currentPassword: '', password: '' }}
+      onSubmit={(passwords) => setPassword(passwords).unwrap()}
     >
-      <Text tone="neutral">{t('account.passwordText')}</Text>
-      {user.hasPassword && (
-        <TextField
-          control={form.control}
-          name="currentPassword"
-          label={t('account.currentPassword')}
-          kind="password"
-        />
+      {({ control, submitForm }) => (
+        <>
+          <Text tone="neutral">{t('account.passwordText')}</Text>
+          {user.hasPassword && (
+            <TextField
+              control={control}
+              name="currentPassword"
+              label={t('account.currentPassword')}
+              kind="password"
+            />
+          )}
+          <TextField
+            control={control}
+            name="password"
+            label={t('account.newPassword')}
+            hint={t('auth.passwordHint')}
+            kind="newPassword"
+            onSubmitEditing={submitForm}
+          />
+        </>
       )}
-      <TextField
-        control={form.control}
-        name="password"
-        label={t('account.newPassword')}
-        hint={t('auth.passwordHint')}
-        kind="newPassword"
-        onSubmitEditing={form.submitForm}
-      />
-      <SubmitButton form={form} label={t('common.save')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,6 +16,7 @@ import { ChargerCredentials } from '@/components/domain/ChargerCredentials';
 import { EditChargerSheet } from '@/components/domain/ChargerFields';
 import { ConnectorList } from '@/components/domain/ConnectorList';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
+import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
 import { useDateFormatters } from '@/hooks/use-formatters';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -29,7 +30,7 @@ import { useGetLocationsQuery } from '@/store/api/locations-api';
 
 const FEATURES = Charger.shape.supports.keyof().options;
 
-export function ChargerScreen({ route: { params }, navigation }: ScreenProps<'Charger'>) {
+export function ChargerScreen({ route: { params } }: ScreenProps<'Charger'>) {
   const { t } = useTranslation();
   const editSheet = useSheet();
   const [deleteCharger] = useDeleteChargerMutation();
@@ -39,6 +40,7 @@ export function ChargerScreen({ route: { params }, navigation }: ScreenProps<'Ch
     refetchOnMountOrArgChange: true,
   }).data?.find(({ id }) => id === params.id);
   const isOwner = location?.role === 'owner';
+  useCloseWhenDeleted(!location || !charger);
 
   return (
     <Screen
@@ -70,11 +72,7 @@ export function ChargerScreen({ route: { params }, navigation }: ScreenProps<'Ch
                 label={t('charger.delete')}
                 title={t('common.deleteTitle', { name: charger.name })}
                 text={t('charger.deleteText')}
-                onConfirm={() =>
-                  deleteCharger(charger)
-                    .unwrap()
-                    .then(() => navigation.goBack())
-                }
+                onConfirm={() => deleteCharger(charger).unwrap()}
               />
               <EditChargerSheet sheet={editSheet} charger={charger} />
             </>

@@ -1,23 +1,28 @@
 import type { Connector } from '@lowtide/contract';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice } from '@/components';
 import { useIsOnline } from '@/store/hooks';
 import { useChargeCommand } from './use-charge-command';
 
-export function ChargeControls({ connector: { id, action } }: { connector: Connector }) {
+export function ChargeControls({
+  connector: { id, action, pluggedInAt },
+}: {
+  connector: Connector;
+}) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { command, isPending, canSend, requestError, sendCommand, clearCommand } =
     useChargeCommand(id);
 
-  // A failure is obsolete once the connector has left the state that the command was meant to change.
-  const isObsolete = command !== undefined && !isPending && command.kind !== action;
-  useEffect(() => {
-    if (isObsolete) clearCommand();
-  }, [isObsolete, clearCommand]);
+  // A failure is obsolete once the connector has started, stopped or been unplugged. Going offline is none of these.
+  const clearObsoleteFailure = useEffectEvent(() => {
+    if (!isPending && (action !== null || pluggedInAt === null)) clearCommand();
+  });
+  useEffect(() => clearObsoleteFailure(), [action, pluggedInAt]);
 
-  const kind = ((isPending && command?.kind) || action) === 'stop' ? 'stop' : 'start';
+  const sentKind = command?.kind === 'stop' ? 'stop' : 'start';
+  const kind = isPending && command ? sentKind : (action ?? 'start');
   const status = command?.status;
   return (
     <>
@@ -29,7 +34,7 @@ export function ChargeControls({ connector: { id, action } }: { connector: Conne
           action={{
             label: t('common.retry'),
             disabled: !canSend,
-            onPress: () => sendCommand(kind),
+            onPress: () => sendCommand(sentKind),
           }}
         />
       )}

@@ -1,6 +1,6 @@
 import type { Connector } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryBoundary, ScreenBody, Segments } from '@/components';
 import { CONNECTOR_STATE_STYLES } from '@/components/domain/badges';
@@ -22,7 +22,7 @@ export function HomeScreen() {
 function Home({ location }: LocationProps) {
   return (
     <QueryBoundary query={useGetChargersQuery(location.id)} skeletonHeights={[48, 300, 88]}>
-      {(chargers) => <ConnectorOverview location={location} chargers={chargers.filter(isPaired)} />}
+      {(chargers) => <MemoizedOverview location={location} chargers={chargers.filter(isPaired)} />}
     </QueryBoundary>
   );
 }
@@ -40,7 +40,22 @@ const findBusiestConnector = (connectors: Connector[]) =>
   connectors.find(({ state }) => state === 'charging') ??
   connectors.find(({ pluggedInAt }) => pluggedInAt !== null);
 
-function ConnectorOverview({ location, chargers }: LocationProps & { chargers: ChargerSummary[] }) {
+type OverviewProps = LocationProps & { chargers: ChargerSummary[] };
+
+const READING_FIELDS = ['currentKw', 'phaseAmps'];
+
+const serializeWithoutReadings = (props: OverviewProps) =>
+  JSON.stringify(props, (key, value: unknown) =>
+    READING_FIELDS.includes(key) ? undefined : value,
+  );
+
+/** A meter reading re-renders only PowerRing, which subscribes to the power itself. */
+const MemoizedOverview = memo(
+  ConnectorOverview,
+  (previous, next) => serializeWithoutReadings(previous) === serializeWithoutReadings(next),
+);
+
+function ConnectorOverview({ location, chargers }: OverviewProps) {
   const { t } = useTranslation();
   const connectors = chargers.flatMap((charger) => charger.connectors);
   // The selection is made once, so that the button never moves to another car under the user's thumb.

@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Column, Icon, Row, Text } from '@/components';
 import { CONNECTOR_STATE_STYLES } from '@/components/domain/badges';
 import { useNumberFormatters } from '@/hooks/use-formatters';
+import { useGetChargersQuery } from '@/store/api/chargers-api';
 import { spacing, useColors } from '@/theme';
 
 /** In radians from the top. The ring is open at the bottom. */
@@ -22,7 +23,7 @@ const createArcPath = (fraction: number) =>
   }) ?? '';
 
 export function PowerRing({
-  connector: { state, currentKw, fullPowerKw },
+  connector: { id, locationId, state, fullPowerKw },
 }: {
   connector: Connector;
 }) {
@@ -31,6 +32,13 @@ export function PowerRing({
   const { formatFixed, formatKw } = useNumberFormatters();
   const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 164 : 180;
   const { tone, icon } = CONNECTOR_STATE_STYLES[state];
+  const { currentKw = 0 } = useGetChargersQuery(locationId, {
+    selectFromResult: ({ data = [] }) => ({
+      currentKw: data
+        .flatMap(({ connectors }) => connectors)
+        .find((connector) => connector.id === id)?.currentKw,
+    }),
+  });
 
   return (
     <View accessible style={styles.ring}>

@@ -5,18 +5,16 @@ import {
   Card,
   Column,
   Divider,
+  FormSheet,
   IconButton,
   KeyFigure,
   Row,
-  Sheet,
   StatRow,
-  SubmitButton,
   useSheet,
 } from '@/components';
 import { FuseFields } from '@/components/domain/FuseFields';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { useNumberFormatters } from '@/hooks/use-formatters';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useUpdateLocationMutation } from '@/store/api/locations-api';
 
 export function FuseCard({ location, connectors }: LocationProps & { connectors: Connector[] }) {
@@ -53,14 +51,6 @@ function EditFuseButton({ location: { id, mainFuseAmps, phases } }: LocationProp
   const { t } = useTranslation();
   const sheet = useSheet();
   const [updateLocation] = useUpdateLocationMutation();
-  const form = useSchemaForm({
-    schema: LocationPatch,
-    defaultValues: { mainFuseAmps: String(mainFuseAmps), phases },
-    onSubmit: (fields) =>
-      updateLocation({ id, ...fields })
-        .unwrap()
-        .then(sheet.close),
-  });
   return (
     <>
       <IconButton
@@ -69,10 +59,15 @@ function EditFuseButton({ location: { id, mainFuseAmps, phases } }: LocationProp
         label={t('load.editFuse')}
         onPress={sheet.open}
       />
-      <Sheet sheet={sheet} title={t('load.editFuse')}>
-        <FuseFields control={form.control} />
-        <SubmitButton form={form} label={t('common.save')} />
-      </Sheet>
+      <FormSheet
+        sheet={sheet}
+        title={t('load.editFuse')}
+        schema={LocationPatch}
+        defaultValues={{ mainFuseAmps: String(mainFuseAmps), phases }}
+        onSubmit={(fields) => updateLocation({ id, ...fields }).unwrap()}
+      >
+        {({ control }) => <FuseFields control={control} />}
+      </FormSheet>
     </>
   );
 }

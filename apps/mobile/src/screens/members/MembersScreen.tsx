@@ -3,20 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  FormSheet,
   Notice,
   QueryBoundary,
   ScreenBody,
   Section,
-  Sheet,
-  SubmitButton,
-  Text,
   TextField,
   useSheet,
 } from '@/components';
 import { LeaveLocationButton } from '@/components/domain/LeaveLocationButton';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useGetMembersQuery, useInviteMemberMutation } from '@/store/api/members-api';
 import { useIsOffline } from '@/store/hooks';
 import { MemberRow } from './MemberRow';
@@ -60,16 +57,6 @@ function InviteButton({ locationId }: { locationId: string }) {
   const isOffline = useIsOffline();
   const sheet = useSheet();
   const [inviteMember] = useInviteMemberMutation();
-  const form = useSchemaForm({
-    schema: InvitationInput,
-    defaultValues: { email: '' },
-    async onSubmit({ email }) {
-      await inviteMember({ locationId, email }).unwrap();
-      form.resetForm();
-      sheet.close();
-    },
-  });
-
   return (
     <>
       <Button
@@ -78,20 +65,28 @@ function InviteButton({ locationId }: { locationId: string }) {
         disabled={isOffline}
         onPress={sheet.open}
       />
-      <Sheet sheet={sheet} title={t('members.invite')}>
-        <Text tone="neutral">{t('members.inviteText')}</Text>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          kind="email"
-          autoComplete="off"
-          icon="mail-outline"
-          returnKeyType="send"
-          onSubmitEditing={form.submitForm}
-        />
-        <SubmitButton form={form} label={t('members.sendInvitation')} />
-      </Sheet>
+      <FormSheet
+        sheet={sheet}
+        title={t('members.invite')}
+        submitLabel={t('members.sendInvitation')}
+        schema={InvitationInput}
+        defaultValues={{ email: '' }}
+        onSubmit={({ email }) => inviteMember({ locationId, email }).unwrap()}
+      >
+        {({ control, submitForm }) => (
+          <TextField
+            control={control}
+            name="email"
+            label={t('auth.email')}
+            hint={t('members.inviteText')}
+            kind="email"
+            autoComplete="off"
+            icon="mail-outline"
+            returnKeyType="send"
+            onSubmitEditing={submitForm}
+          />
+        )}
+      </FormSheet>
     </>
   );
 }

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryBoundary, Screen, ScreenBody, StackHeader } from '@/components';
 import { useDateFormatters } from '@/hooks/use-formatters';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetSessionQuery } from '@/store/api/sessions-api';
+import { useIsOnline } from '@/store/hooks';
 import { Facts } from './Facts';
 import { Receipt } from './Receipt';
 import { SavingsHero } from './SavingsHero';
@@ -11,7 +13,13 @@ import { describeStopReason } from './stop-reason';
 
 export function SessionScreen({ route }: ScreenProps<'Session'>) {
   const { t } = useTranslation();
-  const query = useGetSessionQuery(route.params.id, { refetchOnMountOrArgChange: true });
+  const query = useGetSessionQuery(route.params.id);
+  const { refetch } = query;
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) void refetch();
+  }, [isOnline, refetch]);
+
   const { formatDate } = useDateFormatters(query.data?.timeZone ?? 'UTC');
   return (
     <Screen

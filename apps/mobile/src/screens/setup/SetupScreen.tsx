@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import StepIndicator from 'react-native-step-indicator';
 import { Button, Screen, StackHeader } from '@/components';
+import { useCurrentLocation } from '@/hooks/use-current-location';
 import { promptClosed } from '@/store/auth-slice';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing, typography, useColors } from '@/theme';
@@ -10,17 +11,23 @@ import { CarForm } from './car/CarForm';
 import { ChargerSetup } from './charger/ChargerSetup';
 import { LocationForm } from './location/LocationForm';
 
-const STEPS = [
-  { name: 'location', Form: LocationForm },
-  { name: 'charger', Form: ChargerSetup },
-  { name: 'car', Form: CarForm },
-] as const;
+const STEPS = ['location', 'charger', 'car'] as const;
 
 export function SetupScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [stepIndex, setStepIndex] = useState(0);
-  const { Form } = STEPS[stepIndex] ?? STEPS[0];
+  const location = useCurrentLocation();
+  const step = STEPS[stepIndex];
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
 
   function advanceStep() {
     if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);
@@ -32,12 +39,15 @@ export function SetupScreen() {
       header={
         <StackHeader
           title={t('setup.title')}
+          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
           action={<Button variant="plain" label={t('common.skip')} onPress={advanceStep} />}
         />
       }
     >
       <Progress stepIndex={stepIndex} />
-      <Form onDone={advanceStep} />
+      {step === 'location' && <LocationForm location={location} onDone={advanceStep} />}
+      {step === 'charger' && <ChargerSetup onDone={advanceStep} />}
+      {step === 'car' && <CarForm onDone={advanceStep} />}
     </Screen>
   );
 }
@@ -83,7 +93,7 @@ function Progress({ stepIndex }: { stepIndex: number }) {
       <StepIndicator
         stepCount={STEPS.length}
         currentPosition={stepIndex}
-        labels={STEPS.map(({ name }) => t(`setup.${name}`))}
+        labels={STEPS.map((step) => t(`setup.${step}`))}
         customStyles={customStyles}
       />
     </View>

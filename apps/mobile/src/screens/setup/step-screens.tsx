@@ -1,6 +1,7 @@
 /** Each step of the wizard as a screen of its own, for adding or editing later. */
 import { useTranslation } from 'react-i18next';
 import { Screen, StackHeader } from '@/components';
+import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGetOwnCarsQuery } from '@/store/api/cars-api';
 import { useGetLocationsQuery } from '@/store/api/locations-api';
@@ -12,6 +13,7 @@ export function LocationFormScreen({ route: { params }, navigation }: ScreenProp
   const { t } = useTranslation();
   const location = useGetLocationsQuery().data?.find(({ id }) => id === params?.id);
   const isDeleted = params !== undefined && !location;
+  useCloseWhenDeleted(isDeleted);
   return (
     <Screen
       header={
@@ -39,6 +41,7 @@ export function CarFormScreen({ route: { params }, navigation }: ScreenProps<'Ca
   const { t } = useTranslation();
   const car = useGetOwnCarsQuery().data?.find(({ id }) => id === params?.id);
   const isDeleted = params !== undefined && !car;
+  useCloseWhenDeleted(isDeleted);
   return (
     <Screen header={<StackHeader title={t(params ? 'setup.car' : 'car.add')} />}>
       {!isDeleted && <CarForm car={car} onDone={() => navigation.goBack()} />}

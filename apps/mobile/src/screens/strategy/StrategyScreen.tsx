@@ -1,9 +1,12 @@
 import type { Mode, Strategy } from '@lowtide/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
   CardTitle,
   ChoiceTiles,
+  EmptyState,
   QueryBoundary,
   ScreenBody,
   SubmitButton,
@@ -40,9 +43,27 @@ function StrategyLoader({ location }: LocationProps) {
 function StrategyForm({ location, strategy }: LocationProps & { strategy: Strategy }) {
   const { t } = useTranslation();
   const { form, mode, needsCoordinates, settings } = useStrategyForm(location, strategy);
+  const navigation = useNavigation();
   const readOnly = location.role !== 'owner';
   const fieldProps = { control: form.control, readOnly };
   const isSaved = strategy.mode !== null && !form.isDirty;
+
+  // The input survives a change of tab, so the tab shows that it is not in force yet.
+  useEffect(() => {
+    navigation.setOptions({ tabBarBadge: form.isDirty ? t('strategy.unsaved') : undefined });
+  }, [navigation, form.isDirty, t]);
+
+  if (readOnly && strategy.mode === null) {
+    return (
+      <ScreenBody>
+        <EmptyState
+          icon="options-outline"
+          title={t('strategy.emptyTitle')}
+          text={t('members.readOnly')}
+        />
+      </ScreenBody>
+    );
+  }
 
   return (
     <ScreenBody

@@ -115,19 +115,23 @@ async function stopOpen(context: Context, connector: StationConnector, stop: Sto
     (reason === 'Remote' || !connector.stopSetback.failed);
   if (stoppedByLimit) await updateStation(context, station, { zeroEndsTransaction: true });
 
-  if (reason === 'EVDisconnected') await unplug(context, connector, at);
-  else if (stoppedByLimit || stoppedByPlanner) await closeTransaction(context, connector);
+  // A stop from an offline queue arrives after the status that followed it.
+  const isStatusNewer = statusAt > at + SAME_MOMENT_MS;
+  const isPause = stoppedByLimit || stoppedByPlanner;
+  const hasNextCar = isStatusNewer && status === 'preparing' && !isPause && reason !== 'Remote';
+
+  if (reason === 'EVDisconnected' || status === 'available' || hasNextCar)
+    await unplug(context, connector, at);
+  else if (isPause) await closeTransaction(context, connector);
   else await endSession(context, connector, reason);
 
-  if (status === 'charging' || status.startsWith('suspended')) {
+  if (hasNextCar) await updateConnector(context, connector, { pluggedInAt: statusAt });
+  else if (!isStatusNewer && (status === 'charging' || status.startsWith('suspended'))) {
     // Not every charger follows up with a status.
     await updateConnector(context, connector, {
       status: stoppedByLimit ? 'suspendedByCharger' : 'finishing',
-      statusAt: context.now(),
+      statusAt: at,
     });
-  } else if (status === 'preparing' && statusAt > at + SAME_MOMENT_MS) {
-    // This stop comes from an offline queue, and another car has arrived since.
-    await updateConnector(context, connector, { pluggedInAt: connector.pluggedInAt ?? statusAt });
   }
 }
 

@@ -110,7 +110,7 @@ export function CarForm({ car, onDone }: { car?: Car; onDone: () => void }) {
           label={t('car.delete')}
           title={t('common.deleteTitle', { name: carName(car) })}
           text={t('car.deleteText')}
-          onConfirm={() => deleteCar(car.id).unwrap().then(onDone)}
+          onConfirm={() => deleteCar(car.id).unwrap()}
         />
       )}
       <DiscardGuard form={form} />

@@ -7,10 +7,7 @@ import { useUpdateUserMutation } from '@/store/api/account-api';
 import { useDeleteLocationMutation } from '@/store/api/locations-api';
 import { useIsOffline } from '@/store/hooks';
 
-export function LocationActions({
-  location,
-  onRemoved,
-}: LocationProps & { onRemoved: () => void }) {
+export function LocationActions({ location }: LocationProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFavourite = useFavouriteLocation()?.id === location.id;
@@ -35,10 +32,10 @@ export function LocationActions({
           label={t('location.delete')}
           title={t('common.deleteTitle', { name: location.name })}
           text={t('location.deleteText')}
-          onConfirm={() => deleteLocation(location.id).unwrap().then(onRemoved)}
+          onConfirm={() => deleteLocation(location.id).unwrap()}
         />
       ) : (
-        <LeaveLocationButton location={location} onLeft={onRemoved} />
+        <LeaveLocationButton location={location} />
       )}
     </>
   );

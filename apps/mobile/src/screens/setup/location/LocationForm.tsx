@@ -52,6 +52,9 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
   const [country, currency] = useWatch({ control: form.control, name: ['country', 'currency'] });
   const field = { control: form.control, readOnly: location?.role === 'member' };
 
+  // A select field cannot take focus, so its error may be off screen.
+  const formError = form.formState.errors.priceArea ? t('problems.priceArea') : form.formError;
+
   function selectArea(priceArea: string) {
     form.fillFields({ priceArea, country: country || findPriceArea(priceArea)?.country });
     // An existing location keeps its currency, because its fee and price limit are stated in it.
@@ -68,7 +71,10 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
     <ScreenBody
       footer={
         !field.readOnly && (
-          <SubmitButton form={form} label={t(location ? 'common.save' : 'common.continue')} />
+          <SubmitButton
+            form={{ ...form, formError }}
+            label={t(location ? 'common.save' : 'common.continue')}
+          />
         )
       }
     >
@@ -123,7 +129,7 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
         <Text tone="neutral">{t('coordinates.text')}</Text>
         <CoordinatesFields {...field} />
       </Card>
-      {location && <LocationActions location={location} onRemoved={onDone} />}
+      {location && <LocationActions location={location} />}
       <DiscardGuard form={form} />
     </ScreenBody>
   );
