@@ -8,6 +8,8 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each system test holds its own connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    // No test mocks a module, and importing the server once per worker saves seconds per file.
+    isolate: false,
     // Far from every price area, so that code which leans on the machine's zone fails.
     env: { TZ: 'Pacific/Auckland' },
   },

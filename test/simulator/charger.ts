@@ -29,6 +29,8 @@ export class SimulatedCharger {
     amps: number;
     kwh: number;
   }[] = [];
+  /** When it last left a call unanswered. */
+  lastIgnoredAt?: number;
   /** Called after each command, which may have changed the draw. */
   onCommand?: () => void;
 
@@ -143,7 +145,10 @@ export class SimulatedCharger {
 
   private answer(action: string, payload: Command) {
     this.received.push({ action, payload, at: this.options.now() });
-    if (this.habits.ignoresCommands) return undefined;
+    if (this.habits.ignoresCommands) {
+      this.lastIgnoredAt = this.options.now();
+      return undefined;
+    }
     const answer = this.act(() => obey(this, action, payload));
     this.onCommand?.();
     return answer;

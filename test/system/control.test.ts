@@ -109,7 +109,9 @@ test('a command with no answer times out after 30 s, and a retry works', async (
   await world.runFor(SECOND);
   expect((await home.owner.get(`/commands/${id}`)).status).toBe('timeout');
   charger.habits.ignoresCommands = false;
-  expect((await charger.command('stop')).status).toBe('accepted');
+  const retry = await charger.command('stop');
+  await world.runFor(10 * SECOND, SECOND);
+  expect((await home.owner.get(`/commands/${retry.id}`)).status).toBe('accepted');
 });
 
 test('a Start that timed out never reaches the charger later', async () => {

@@ -34,11 +34,13 @@ export async function updatePresence(
     .select({ id: chargers.id, locationId: chargers.locationId })
     .from(chargers)
     .where(sql`${chargers.online} <> (${chargers.lastSeenAt} > ${toIso(silentSince)})`);
+  const heardAtById = new Map(heard.map(({ id, at }) => [id, at]));
   await Promise.all(
     changed.map((charger) =>
-      changeStation(context, charger, (inside, station) =>
-        updateStation(inside, station, { online: (station.lastSeenAt ?? 0) > silentSince }),
-      ),
+      changeStation(context, charger, (inside, station) => {
+        const lastSeenAt = Math.max(station.lastSeenAt ?? 0, heardAtById.get(station.id) ?? 0);
+        return updateStation(inside, station, { lastSeenAt, online: lastSeenAt > silentSince });
+      }),
     ),
   );
 }
