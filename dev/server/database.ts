@@ -33,10 +33,10 @@ export const ensureDatabase = (url: string) =>
     throw error;
   });
 
-/** An empty database on the same server, for one test or benchmark. */
-export async function scratchDatabase() {
+/** A database on the same server for one test or benchmark: empty, or a copy of `templateUrl`. */
+export async function scratchDatabase(templateUrl = withName(databaseUrl, 'template0')) {
   const url = withName(databaseUrl, `lowtide_scratch_${randomBytes(6).toString('hex')}`);
-  await administer(url, `create database ${nameIn(url)}`);
+  await administer(url, `create database ${nameIn(url)} template ${nameIn(templateUrl)}`);
   return {
     url,
     drop: () => administer(url, `drop database ${nameIn(url)} with (force)`),

@@ -48,7 +48,7 @@ async function startFeed(now: () => number, euroPerMwh: (at: number) => number |
 /** What a server needs around it, all on loopback. */
 export async function startSurroundings(now: () => number, prices: (at: number) => number | null) {
   const [database, mailbox, feed] = await Promise.all([
-    scratchDatabase(),
+    scratchDatabase(process.env.TEMPLATE_DATABASE_URL),
     startMailbox(),
     startFeed(now, prices),
   ]);
