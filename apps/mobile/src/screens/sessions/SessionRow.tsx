@@ -1,4 +1,5 @@
 import type { Session } from '@lowtide/contract';
+import { DAY } from '@lowtide/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,13 @@ export const SessionRow = memo(function SessionRow({ session, isFirst, isLast }:
   const { formatDate, formatTime } = useDateFormatters(session.timeZone);
   const { id, startedAt, endedAt, connectorNo, currency, savings } = session;
   const isActive = session.status === 'active';
-  const timeRange = `${formatTime(startedAt)}–${endedAt ? formatTime(endedAt) : t('time.now')}`;
+
+  function formatEnd() {
+    if (!endedAt) return t('time.now');
+    const isWithinDay = Date.parse(endedAt) - Date.parse(startedAt) < DAY;
+    return isWithinDay ? formatTime(endedAt) : `${formatDate(endedAt, 'EEE')} ${formatTime(endedAt)}`;
+  }
+  const timeRange = `${formatTime(startedAt)}–${formatEnd()}`;
 
   return (
     <Touchable
