@@ -52,7 +52,7 @@ export function Segments<Value>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={14} tone={option.tone} />}
-            <Text variant="label" tone={isSelected ? 'green' : 'neutral'} numberOfLines={1}>
+            <Text variant="label" tone={isSelected ? 'green' : 'neutral'} numberOfLines={1} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -79,11 +79,11 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    maxWidth: sizes.maxContentWidth / 2,
     paddingHorizontal: spacing.md,
     borderWidth: 3,
     borderColor: colors.card,
     borderRadius: radii.md,
   },
+  label: { maxWidth: sizes.maxContentWidth / 4 },
   selected: { backgroundColor: colors.green.tint },
 }));

@@ -10,9 +10,9 @@ export interface TickedScale {
 
 const STEP_COUNT = 3;
 
-/** The smallest step with one significant digit that covers `values` and zero in STEP_COUNT steps. */
+/** The smallest step with one significant digit that reaches all of `values` from zero in STEP_COUNT steps. */
 function getTickStep(values: number[]): number {
-  const exactStep = (Math.max(0.01, ...values) - Math.min(0, ...values)) / STEP_COUNT;
+  const exactStep = Math.max(0.01, ...values.map(Math.abs)) / STEP_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(exactStep));
   return Math.ceil(exactStep / magnitude) * magnitude;
 }
@@ -32,13 +32,14 @@ export function createValueAxes(
   const minSteps = Math.min(0, ...valuesInSteps);
   const maxSteps = Math.ceil(Math.max(1, ...valuesInSteps));
 
-  function createAxis(step: number): TickedScale {
+  function createAxis(step: number, values: number[]): TickedScale {
+ const firstIndex = values.some((value) => value < 0) ? Math.ceil(minSteps) : 0;
     const ticks = [];
-    for (let index = Math.ceil(minSteps); index <= maxSteps; index++)
+    for (let index = firstIndex; index <= maxSteps; index++)
       ticks.push(round(index * step, 6) + 0);
     return { ticks, scale: scaleLinear([minSteps * step, maxSteps * step], pixelRange) };
   }
-  return { left: createAxis(leftStep), right: createAxis(rightStep) };
+  return { left: createAxis(leftStep, leftValues), right: createAxis(rightStep, rightValues) };
 }
 
 /** Whole local hours at the shortest interval whose labels do not overlap. */

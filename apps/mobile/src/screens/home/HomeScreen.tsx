@@ -70,7 +70,7 @@ function ConnectorOverview({ location, chargers }: OverviewProps) {
     connectors.map(({ id, connectorNo, state }) => ({
       value: id,
       label:
-        chargers.length === 1 ? t('connector.name', { connectorNo }) : `${name} · ${connectorNo}`,
+        chargers.length === 1 ? t('connector.name', { connectorNo }) : `${connectorNo} · ${name}`,
       ...CONNECTOR_STATE_STYLES[state],
     })),
   );

@@ -49,10 +49,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: brandColors.deep,
   },
-  bars: { height: 132 },
+  bars: { height: 112 },
   bar: { flex: 1, borderRadius: spacing.xs, backgroundColor: brandColors.dim },
   highlightedBar: { backgroundColor: brandColors.emerald },
-  bolt: { position: 'absolute', top: 64, alignSelf: 'center' },
+  bolt: { position: 'absolute', top: 52, alignSelf: 'center' },
   label: { color: brandColors.white },
   highlightedLabel: { color: brandColors.mint },
 });
