@@ -12,7 +12,9 @@ function stateOf({ status, station }: StationConnector): ConnectorState {
 function actionOf(connector: StationConnector): DriverAction | null {
   const { station, status, transaction, allocatedKw, fullness, override, plan } = connector;
   if (!station.online) return null;
-  const offered = transaction !== null && (allocatedKw > 0 || fullness === 'full');
+  // The allocation of a charger that does not answer is only a reservation.
+  const hasPower = allocatedKw > 0 && plan.outlook !== 'notObeying';
+  const offered = transaction !== null && (hasPower || fullness === 'full');
   if (status === 'charging' || override === 'start' || offered) return 'stop';
   if (plan.outlook === 'faulted' || plan.outlook === 'unavailable')
     return transaction ? 'stop' : null;

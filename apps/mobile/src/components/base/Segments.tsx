@@ -52,7 +52,12 @@ export function Segments<Value>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={14} tone={option.tone} />}
-            <Text variant="label" tone={isSelected ? 'green' : 'neutral'} numberOfLines={1} style={styles.label}>
+            <Text
+              variant="label"
+              tone={isSelected ? 'green' : 'neutral'}
+              numberOfLines={1}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -33,10 +33,9 @@ export function createValueAxes(
   const maxSteps = Math.ceil(Math.max(1, ...valuesInSteps));
 
   function createAxis(step: number, values: number[]): TickedScale {
- const firstIndex = values.some((value) => value < 0) ? Math.ceil(minSteps) : 0;
+    const firstIndex = values.some((value) => value < 0) ? Math.ceil(minSteps) : 0;
     const ticks = [];
-    for (let index = firstIndex; index <= maxSteps; index++)
-      ticks.push(round(index * step, 6) + 0);
+    for (let index = firstIndex; index <= maxSteps; index++) ticks.push(round(index * step, 6) + 0);
     return { ticks, scale: scaleLinear([minSteps * step, maxSteps * step], pixelRange) };
   }
   return { left: createAxis(leftStep, leftValues), right: createAxis(rightStep, rightValues) };

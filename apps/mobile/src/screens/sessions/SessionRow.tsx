@@ -27,7 +27,9 @@ export const SessionRow = memo(function SessionRow({ session, isFirst, isLast }:
   function formatEnd() {
     if (!endedAt) return t('time.now');
     const isWithinDay = Date.parse(endedAt) - Date.parse(startedAt) < DAY;
-    return isWithinDay ? formatTime(endedAt) : `${formatDate(endedAt, 'EEE')} ${formatTime(endedAt)}`;
+    return isWithinDay
+      ? formatTime(endedAt)
+      : `${formatDate(endedAt, 'EEE')} ${formatTime(endedAt)}`;
   }
   const timeRange = `${formatTime(startedAt)}–${formatEnd()}`;
 
