@@ -9,11 +9,15 @@ import {
   sum,
   type Price,
 } from '@lowtide/core';
-import { connectorsOf, stationsAt, type StationConnector } from '@lowtide/server/chargers/stations';
+import {
+  connectorsOf,
+  loadLocationStations,
+  type StationConnector,
+} from '@lowtide/server/chargers/stations';
 import { transact, type Context } from '@lowtide/server/context';
 import type { LocationRow } from '@lowtide/server/db/schema/index';
 import { loadLocation } from '@lowtide/server/locations/locations';
-import { pricesFor, storePrices } from '@lowtide/server/prices/store';
+import { loadPrices, storePrices } from '@lowtide/server/prices/store';
 import { INITIAL_METER_WH } from '../../test/simulator/connector';
 import { generateQuotes } from '../server/sample-prices';
 import { hashToFraction } from '../server/seeded-random';
@@ -63,7 +67,7 @@ const SCRIPTED_PLUG_INS: PlugIn[][] = [
 export async function seedHistory(outside: Context, locationId: string, historyDays: number) {
   await transact(outside, async (context) => {
     const prices = await seedPrices(context, await loadLocation(context, locationId), historyDays);
-    for (const connector of connectorsOf(await stationsAt(context, locationId))) {
+    for (const connector of connectorsOf(await loadLocationStations(context, locationId))) {
       const sessions = listPlugIns(connector.connectorNo, historyDays).map((plugIn) =>
         simulateSession(connector, plugIn, prices),
       );
@@ -95,7 +99,7 @@ async function seedPrices(
     referencePrices.map((price, index) => [referenceStart + index * HOUR, price]),
   );
   await storePrices(context, priceArea, generateQuotes(priceArea, span, overrides));
-  return pricesFor(context, location, { from: span.from, to: now });
+  return loadPrices(context, location, { from: span.from, to: now });
 }
 
 /** Oldest first. Connector 1 is used about three nights a week, and connector 2 about two. */

@@ -3,7 +3,7 @@ import { floorTo, HOUR, MINUTE } from '@lowtide/core';
 import { updateUser } from '@lowtide/server/accounts/users';
 import { chargers, users } from '@lowtide/server/db/schema/index';
 import { eq } from 'drizzle-orm';
-import { apiClient, signUp } from '../server/api-client';
+import { createApiClient, signUp } from '../server/api-client';
 import type { DevServer } from '../server/dev-server';
 import { DEMO_STRATEGY, seedHistory } from './history';
 import { demoLogins } from './logins';
@@ -45,7 +45,10 @@ async function lowerCurrentPrices(server: DevServer) {
 
 async function seedHousehold(server: DevServer, historyDays: number) {
   const owner = await signUp(server.url, demoLogins.owner);
-  const member = await apiClient(server.url).post<SignedIn>('/auth/sign-up', demoLogins.member);
+  const member = await createApiClient(server.url).post<SignedIn>(
+    '/auth/sign-up',
+    demoLogins.member,
+  );
   for (const { user } of [owner, member])
     await updateUser(server.context, user.id, { emailProved: true });
 

@@ -1,7 +1,11 @@
 import type { SignedIn } from '@lowtide/contract';
 
 /** Calls the HTTP API as one user. `send` gives any reply; the others throw on a refusal. */
-export function apiClient(serverUrl: string, token?: string, headers?: Record<string, string>) {
+export function createApiClient(
+  serverUrl: string,
+  token?: string,
+  headers?: Record<string, string>,
+) {
   async function send(method: string, path: string, payload?: unknown) {
     const response = await fetch(serverUrl + path, {
       method,
@@ -39,12 +43,12 @@ export function apiClient(serverUrl: string, token?: string, headers?: Record<st
   };
 }
 
-export type ApiClient = ReturnType<typeof apiClient>;
+export type ApiClient = ReturnType<typeof createApiClient>;
 
 export async function signUp(
   serverUrl: string,
   account: { email: string; password: string; displayName?: string },
 ) {
-  const { token, user } = await apiClient(serverUrl).post<SignedIn>('/auth/sign-up', account);
-  return { ...apiClient(serverUrl, token), ...account, user };
+  const { token, user } = await createApiClient(serverUrl).post<SignedIn>('/auth/sign-up', account);
+  return { ...createApiClient(serverUrl, token), ...account, user };
 }

@@ -34,7 +34,7 @@ export const ensureDatabase = (url: string) =>
   });
 
 /** A database on the same server for one test or benchmark: empty, or a copy of `templateUrl`. */
-export async function scratchDatabase(templateUrl = withName(databaseUrl, 'template0')) {
+export async function createScratchDatabase(templateUrl = withName(databaseUrl, 'template0')) {
   const url = withName(databaseUrl, `lowtide_scratch_${randomBytes(6).toString('hex')}`);
   await administer(url, `create database ${nameIn(url)} template ${nameIn(templateUrl)}`);
   return {

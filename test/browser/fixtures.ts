@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../dev/demo/household';
 import { demoLogins } from '../../dev/demo/logins';
 import { signUp } from '../../dev/server/api-client';
-import { scratchDatabase } from '../../dev/server/database';
+import { createScratchDatabase } from '../../dev/server/database';
 import { startDevServer, type DevServer } from '../../dev/server/dev-server';
 import { waitUntil } from '../support/wait-until';
 import { createAppDriver, type AppDriver } from './app-driver';
@@ -80,7 +80,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, use) => {
-      const database = await scratchDatabase();
+      const database = await createScratchDatabase();
       const server = await startDevServer({ databaseUrl: database.url, port: 0, controlPort: 0 });
       await use(server);
       await server.close();

@@ -1,4 +1,4 @@
-import { apiClient } from '../../dev/server/api-client';
+import { createApiClient } from '../../dev/server/api-client';
 import { createEmail, expect, test, waitForCode, waitForMail } from './fixtures';
 
 async function openFromMore(app, user, rowName: string) {
@@ -20,7 +20,7 @@ test('check 10: a member sees Strategy read-only, and a direct save returns 403'
   await expect(page.getByRole('radio', { name: 'Solar' })).toBeDisabled();
   await expect(app.getButton(/^Saved?$/)).toBeHidden();
 
-  const member = apiClient(server.url, await page.evaluate('localStorage.token'));
+  const member = createApiClient(server.url, await page.evaluate('localStorage.token'));
   const [location] = await member.get<any>('/locations');
   expect(
     (await member.send('PUT', `/locations/${location.id}/strategy`, { mode: 'immediate' })).status,
@@ -96,7 +96,7 @@ test('a forgotten password is replaced after a code sign-in', async ({ app, home
   await expect(app.getText('No car is plugged in.')).toBeVisible();
   expect(
     (
-      await apiClient(server.url).send('POST', '/auth/sign-in', {
+      await createApiClient(server.url).send('POST', '/auth/sign-in', {
         email,
         password: 'a new password',
       })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
-import { apiClient, signUp } from '../../dev/server/api-client';
+import { createApiClient, signUp } from '../../dev/server/api-client';
 import { SimulatedCharger } from '../simulator/charger';
 import { waitUntil } from './wait-until';
 
@@ -11,12 +11,12 @@ export const newUser = (world, email = newEmail()): Promise<any> =>
   signUp(world.url, { email, password: 'correct horse' });
 
 export async function signInByCode(world, email: string): Promise<any> {
-  await apiClient(world.url).post('/auth/code', { email });
-  const { token, user } = await apiClient(world.url).post<any>('/auth/code/verify', {
+  await createApiClient(world.url).post('/auth/code', { email });
+  const { token, user } = await createApiClient(world.url).post<any>('/auth/code/verify', {
     email,
     code: await world.takeCode(email),
   });
-  return { ...apiClient(world.url, token), user, email };
+  return { ...createApiClient(world.url, token), user, email };
 }
 
 /** Collects an account's live events. */

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { DAY, HOUR, hoursOf, publishedUntil } from '@lowtide/core';
-import { scratchDatabase } from '../../dev/server/database';
+import { createScratchDatabase } from '../../dev/server/database';
 import { startMailbox } from '../../dev/server/mailbox';
 import { waitUntil } from './wait-until';
 
@@ -48,7 +48,7 @@ async function startFeed(now: () => number, euroPerMwh: (at: number) => number |
 /** What a server needs around it, all on loopback. */
 export async function startSurroundings(now: () => number, prices: (at: number) => number | null) {
   const [database, mailbox, feed] = await Promise.all([
-    scratchDatabase(process.env.TEMPLATE_DATABASE_URL),
+    createScratchDatabase(process.env.TEMPLATE_DATABASE_URL),
     startMailbox(),
     startFeed(now, prices),
   ]);

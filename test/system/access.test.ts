@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { enforceAccess } from '@lowtide/server/http/access';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
-import { apiClient } from '../../dev/server/api-client';
+import { createApiClient } from '../../dev/server/api-client';
 import { listen, newUser } from '../support/household';
 import { waitUntil } from '../support/wait-until';
 import { createSharedWorld } from '../support/world';
@@ -39,7 +39,7 @@ async function createChargingHousehold() {
   const car = await home.addCar();
   const charger = await home.addCharger({ connectors: 1 });
   const users = {
-    signedOut: apiClient(world.url),
+    signedOut: createApiClient(world.url),
     stranger: (await world.household()).owner,
     member: await home.addMember(),
     owner: home.owner,

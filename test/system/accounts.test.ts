@@ -1,11 +1,11 @@
 import { DAY, MINUTE } from '@lowtide/core';
 import { expect, test } from 'vitest';
-import { apiClient } from '../../dev/server/api-client';
+import { createApiClient } from '../../dev/server/api-client';
 import { newEmail, newUser, signInByCode } from '../support/household';
 import { createSharedWorld } from '../support/world';
 
 const world = await createSharedWorld();
-const anonymous = apiClient(world.url);
+const anonymous = createApiClient(world.url);
 
 const getSignInStatus = async (email: string, password: string) =>
   (await anonymous.send('POST', '/auth/sign-in', { email, password })).status;

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
-import { apiClient } from '../../dev/server/api-client';
+import { createApiClient } from '../../dev/server/api-client';
 import { newEmail, newUser } from '../support/household';
 import { wiredCharger } from '../support/wire';
 import { createSharedWorld } from '../support/world';
@@ -49,7 +49,7 @@ test('codes and invitations to one address share a limit of 5 an hour', async ()
 
 test('sign-ups are limited to 60 an hour by the address that the proxy saw', async () => {
   const signUpFrom = (forwardedFor: string) =>
-    apiClient(world.url, undefined, { 'x-forwarded-for': forwardedFor }).send(
+    createApiClient(world.url, undefined, { 'x-forwarded-for': forwardedFor }).send(
       'POST',
       '/auth/sign-up',
       { email: newEmail(), password: 'correct horse' },

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { apiClient } from '../../../dev/server/api-client';
+import { createApiClient } from '../../../dev/server/api-client';
 import { runSql } from '../../../dev/server/database';
 import { createDeployment, createOwner } from '../../support/deployment';
 import { callsOf } from '../../support/night';
@@ -111,7 +111,7 @@ test('failures put no token, password or charger ID in logs or replies', async (
     await sendReading(1010),
     await connectWire().catch(String),
     await owner.send('GET', `/chargers/${ocppId}`),
-    await apiClient(server.url).send('POST', '/auth/sign-in', {
+    await createApiClient(server.url).send('POST', '/auth/sign-in', {
       email: owner.email,
       password: owner.password,
     }),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { apiClient } from '../../../dev/server/api-client';
+import { createApiClient } from '../../../dev/server/api-client';
 import { createDeployment, createOwner } from '../../support/deployment';
 import { listen } from '../../support/household';
 import { callsOf } from '../../support/night';
@@ -22,7 +22,7 @@ test('a Start sent to two processes reaches the charger once, and its readings r
   const commandPath = `/connectors/${(await getConnector()).id}/commands`;
   await Promise.all(
     [appServer, chargerServer].map(({ url }) =>
-      apiClient(url, owner.token).post(commandPath, { kind: 'start' }),
+      createApiClient(url, owner.token).post(commandPath, { kind: 'start' }),
     ),
   );
 
@@ -50,7 +50,7 @@ test('failed sign-ins are counted across processes', async () => {
   const servers = await startTwoProcesses();
   const statuses: number[] = [];
   for (let attempt = 0; attempt < 11; attempt++) {
-    const client = apiClient(servers[attempt % 2].url);
+    const client = createApiClient(servers[attempt % 2].url);
     statuses.push(
       (await client.send('POST', '/auth/sign-in', { email: 'a@example.com', password: 'guess' }))
         .status,

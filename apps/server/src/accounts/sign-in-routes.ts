@@ -14,7 +14,7 @@ import { anyone, signedIn } from '../http/access';
 import { noContent, type Api, type RouteContext } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { acceptInvitations } from '../locations/members';
-import { enqueue } from '../mail/outbox';
+import { enqueueDelivery } from '../mail/outbox';
 import { redeemCode } from './codes';
 import { issueToken, revokeTokens, type SignInMethod } from './tokens';
 import { updateUser, userView } from './users';
@@ -94,7 +94,7 @@ export function signInRoutes(api: Api, context: RouteContext) {
     },
     async ({ body: { email, language = 'en' } }, reply) => {
       await quotas.mails.spend(email);
-      await enqueue(context, 'code', { email, language });
+      await enqueueDelivery(context, 'code', { email, language });
       return reply.code(204).send();
     },
   );

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Station } from '../chargers/stations';
 import type { Context } from '../context';
 import { alerts, memberships, users, type AlertDetails, type LocationRow } from '../db/schema';
-import { enqueue } from '../mail/outbox';
+import { enqueueDelivery } from '../mail/outbox';
 
 function detailsOf(
   { chargerId, connectorId, target }: RaisedAlert,
@@ -56,7 +56,7 @@ export async function raiseAlerts(
     .onConflictDoNothing()
     .returning()) {
     if (read) continue;
-    await enqueue(context, 'alert', { alertId: id });
+    await enqueueDelivery(context, 'alert', { alertId: id });
     announce({ about: 'alert', userId, id });
   }
 }

@@ -13,7 +13,7 @@ const loadByOwner = batchByKey(
   (car) => car.ownerId,
 );
 
-export const carsOf = ({ db }: Context, ownerId: string) => loadByOwner(db, ownerId);
+export const listCars = ({ db }: Context, ownerId: string) => loadByOwner(db, ownerId);
 
 /** The cars that charge at a location are its owner's. */
 export async function carAt(

@@ -9,7 +9,7 @@ import { memberOf, ownerOf, signedIn } from '../http/access';
 import { noContent, params, type Api, type RouteContext } from '../http/api';
 import { orNotFound } from '../http/refusal';
 import { loadLocation } from '../locations/locations';
-import { carsOf } from './cars';
+import { listCars } from './cars';
 
 export function carRoutes(api: Api, context: RouteContext) {
   /** A car's power shapes the plan wherever its owner charges. */
@@ -23,7 +23,7 @@ export function carRoutes(api: Api, context: RouteContext) {
   api.get(
     '/cars',
     { config: signedIn, schema: { summary: 'Own cars', response: { 200: z.array(Car) } } },
-    ({ caller }) => carsOf(context, caller.userId),
+    ({ caller }) => listCars(context, caller.userId),
   );
 
   api.get(
@@ -36,7 +36,7 @@ export function carRoutes(api: Api, context: RouteContext) {
         response: { 200: z.array(Car) },
       },
     },
-    async ({ params }) => carsOf(context, (await loadLocation(context, params.id)).ownerId),
+    async ({ params }) => listCars(context, (await loadLocation(context, params.id)).ownerId),
   );
 
   api.post(

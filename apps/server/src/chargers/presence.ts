@@ -12,18 +12,18 @@ const OFFLINE_AFTER_MS = 3 * HEARTBEAT_SECONDS * SECOND;
 /** Stores when chargers were last heard from, and notes which have gone silent or come back. */
 export async function updatePresence(
   context: Context,
-  heard: { id: string; at: number }[],
+  lastMessages: { id: string; at: number }[],
   listeningSince: number,
 ) {
   const { db, now } = context;
-  if (heard.length > 0) {
-    const rows = JSON.stringify(heard.map(({ id, at }) => ({ id, at: toIso(at) })));
+  if (lastMessages.length > 0) {
+    const rows = JSON.stringify(lastMessages.map(({ id, at }) => ({ id, at: toIso(at) })));
     // A locked row is updated on a later tick. Waiting for it could deadlock with a group commit.
     await db.execute(sql`
       with outdated as (
-        select id, heard.at from chargers
-        join json_to_recordset(${rows}) as heard(id uuid, at timestamptz) using (id)
-        where last_seen_at < heard.at for no key update of chargers skip locked)
+        select id, message.at from chargers
+        join json_to_recordset(${rows}) as message(id uuid, at timestamptz) using (id)
+        where last_seen_at < message.at for no key update of chargers skip locked)
       update chargers set last_seen_at = outdated.at from outdated where chargers.id = outdated.id`);
   }
 
@@ -34,11 +34,14 @@ export async function updatePresence(
     .select({ id: chargers.id, locationId: chargers.locationId })
     .from(chargers)
     .where(sql`${chargers.online} <> (${chargers.lastSeenAt} > ${toIso(silentSince)})`);
-  const heardAtById = new Map(heard.map(({ id, at }) => [id, at]));
+  const lastMessageAtById = new Map(lastMessages.map(({ id, at }) => [id, at]));
   await Promise.all(
     changed.map((charger) =>
       changeStation(context, charger, (inside, station) => {
-        const lastSeenAt = Math.max(station.lastSeenAt ?? 0, heardAtById.get(station.id) ?? 0);
+        const lastSeenAt = Math.max(
+          station.lastSeenAt ?? 0,
+          lastMessageAtById.get(station.id) ?? 0,
+        );
         return updateStation(inside, station, { lastSeenAt, online: lastSeenAt > silentSince });
       }),
     ),

@@ -12,7 +12,7 @@ import { orNotFound, Refusal } from '../http/refusal';
 import { loadLocation } from '../locations/locations';
 import { newCredentials } from './credentials';
 import { deleteChargers } from './deletion';
-import { findCharger, stationsAt, type Station } from './stations';
+import { findCharger, loadLocationStations, type Station } from './stations';
 import { replaceLink, updateStation } from './updates';
 import { chargerViewFor } from './views';
 
@@ -21,7 +21,7 @@ export function chargerRoutes(api: Api, context: RouteContext) {
     chargerViewFor(role, context, orNotFound(await findCharger(context, id)));
 
   const list = async (locationId: string, role: Role) =>
-    (await stationsAt(context, locationId)).map((station) =>
+    (await loadLocationStations(context, locationId)).map((station) =>
       chargerViewFor(role, context, station),
     );
 

@@ -83,7 +83,8 @@ const loadById = batchByKey(
   (station) => station.id,
 );
 
-export const stationsAt = ({ db }: Context, locationId: string) => loadByLocation(db, locationId);
+export const loadLocationStations = ({ db }: Context, locationId: string) =>
+  loadByLocation(db, locationId);
 
 export const connectorsOf = (stations: Station[]) =>
   stations.flatMap((station) => station.connectors);

@@ -9,7 +9,7 @@ function stateOf({ status, station }: StationConnector): ConnectorState {
 }
 
 /** During a planner pause the button reads Start, although the transaction is open. */
-function actionOf(connector: StationConnector): DriverAction | null {
+function getButtonAction(connector: StationConnector): DriverAction | null {
   const { station, status, transaction, allocatedKw, fullness, override, plan } = connector;
   if (!station.online) return null;
   // The allocation of a charger that does not answer is only a reservation.
@@ -54,7 +54,7 @@ export function connectorView(connector: StationConnector): Connector {
     pluggedInAt: pluggedInAt === null ? null : toIso(pluggedInAt),
     activeSessionId: connector.sessionId,
     override,
-    action: actionOf(connector),
+    action: getButtonAction(connector),
     plan,
   };
 }

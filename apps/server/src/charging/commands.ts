@@ -38,7 +38,7 @@ const loadPending = batchByKey(
   (command) => command.chargerId,
 );
 
-export const pendingCommands = async ({ db }: Context, stations: { id: string }[]) =>
+export const loadPendingCommands = async ({ db }: Context, stations: { id: string }[]) =>
   (await Promise.all(stations.map(({ id }) => loadPending(db, id)))).flat();
 
 /** A driver's command waits for a pass to release it, since a Start must not get ahead of its limit. */
@@ -58,7 +58,7 @@ export async function releaseCommand({ db, announce }: Context, { id, chargerId 
 }
 
 /** Drops what the planner has not sent to a charger yet, where the facts behind it have changed. */
-export const withdrawUnsent = batchByKey(
+export const deleteUnsentCommands = batchByKey(
   (db, chargerIds) =>
     db
       .delete(commands)

@@ -10,7 +10,7 @@ import type { Station, StationConnector } from '../chargers/stations';
 import type { Context } from '../context';
 import type { CommandRow, LocationRow } from '../db/schema';
 import { coordinatesOf } from '../locations/locations';
-import { pricesFor } from '../prices/store';
+import { loadPrices } from '../prices/store';
 import { PLANNER } from './commands';
 
 export async function siteFacts(
@@ -27,7 +27,7 @@ export async function siteFacts(
     strategy: strategy && settings ? { ...settings, savedAt: strategy.savedAt } : null,
     prices:
       settings?.mode === 'priceLimit'
-        ? await pricesFor(context, location, { from, to: from + 2 * DAY })
+        ? await loadPrices(context, location, { from, to: from + 2 * DAY })
         : [],
   };
 }

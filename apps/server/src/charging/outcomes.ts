@@ -6,7 +6,7 @@ import { updateConnector, updateStation } from '../chargers/updates';
 import type { Context } from '../context';
 import { batchUpdates } from '../db/rows';
 import { commands, type CommandRow } from '../db/schema';
-import { pendingCommands, PLANNER, withdrawUnsent } from './commands';
+import { loadPendingCommands, PLANNER, deleteUnsentCommands } from './commands';
 
 export type Outcome = Exclude<CommandRow['status'], 'pending'>;
 
@@ -29,7 +29,7 @@ export async function settleCommand(
   outcome: Outcome,
 ) {
   const { db, now, announce } = context;
-  const command = (await pendingCommands(context, [connector.station])).find(
+  const command = (await loadPendingCommands(context, [connector.station])).find(
     (pending) => pending.id === id,
   );
   if (!command) return;
@@ -99,9 +99,9 @@ export async function tryNextForm(context: Context, station: Station) {
     formAcceptedAt: null,
     strayProfiles: profileForm === 'none' ? 'clearWhenSafe' : null,
   });
-  await withdrawUnsent(context.db, station.id);
+  await deleteUnsentCommands(context.db, station.id);
   // An answer to a profile in the old form must not count for or against the new form.
-  for (const { id, schedule } of await pendingCommands(context, [station])) {
+  for (const { id, schedule } of await loadPendingCommands(context, [station])) {
     if (schedule) await updateCommandRow(context.db, { id, status: 'timeout' });
   }
   await forgetLimits(context, station);
@@ -122,7 +122,7 @@ export async function settleObeyed(
   connector: StationConnector,
   kind: DriverAction,
 ) {
-  for (const command of await pendingCommands(context, [connector.station])) {
+  for (const command of await loadPendingCommands(context, [connector.station])) {
     const wasSent =
       command.connectorId === connector.id && command.kind === kind && command.sentAt !== null;
     if (wasSent) await settleCommand(context, connector, command, 'accepted');

@@ -1,7 +1,7 @@
 /** One decision for one location: read the facts, ask the core, store what it says. */
 import { decide, ignoresItsLimits, type ConnectorDecision } from '@lowtide/core';
 import { raiseAlerts } from '../alerts/raising';
-import { connectorsOf, stationsAt, type StationConnector } from '../chargers/stations';
+import { connectorsOf, loadLocationStations, type StationConnector } from '../chargers/stations';
 import { updateConnector, updateStation } from '../chargers/updates';
 import type { Context } from '../context';
 import { batchByKey } from '../db/batching';
@@ -9,7 +9,7 @@ import { anyOf } from '../db/database';
 import { batchUpdates, selectRow } from '../db/rows';
 import { locations, type CommandRow } from '../db/schema';
 import { endSession } from '../sessions/lifecycle';
-import { deadlineOf, issueCommand, pendingCommands, PLANNER, releaseCommand } from './commands';
+import { deadlineOf, issueCommand, loadPendingCommands, PLANNER, releaseCommand } from './commands';
 import { chargerFacts, siteFacts } from './facts';
 import { settleCommand, tryNextForm } from './outcomes';
 
@@ -33,7 +33,7 @@ export async function runPass(context: Context, locationId: string) {
   const [{ location } = {}] = await lockLocation(db, locationId);
   if (!location || (location.wakeAt ?? Infinity) > now()) return;
 
-  const stations = await stationsAt(context, locationId);
+  const stations = await loadLocationStations(context, locationId);
   const connectors = connectorsOf(stations);
   for (const station of stations) {
     if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
@@ -41,7 +41,7 @@ export async function runPass(context: Context, locationId: string) {
   const pending = await withoutOverdue(
     context,
     connectors,
-    await pendingCommands(context, stations),
+    await loadPendingCommands(context, stations),
   );
 
   const site = await siteFacts(context, location);

@@ -9,7 +9,7 @@ import {
 import { deliveredKwh, previewStrategy, solarYear, toIso } from '@lowtide/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { connectorsOf, stationsAt } from '../chargers/stations';
+import { connectorsOf, loadLocationStations } from '../chargers/stations';
 import { locations, type LocationRow } from '../db/schema';
 import { memberOf, ownerOf } from '../http/access';
 import { params, type Api, type RouteContext } from '../http/api';
@@ -103,7 +103,7 @@ export function strategyRoutes(api: Api, context: RouteContext) {
         context,
         withStrategy({ ...location, lat, lon }, settings, now()),
       );
-      const connectors = connectorsOf(await stationsAt(context, id));
+      const connectors = connectorsOf(await loadLocationStations(context, id));
       const connector = connectors.find((it) => it.pluggedInAt !== null) ?? connectors[0];
       const lone = {
         car: connector?.car ?? null,

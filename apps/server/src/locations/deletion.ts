@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { deleteChargers } from '../chargers/deletion';
-import { stationsAt } from '../chargers/stations';
+import { loadLocationStations } from '../chargers/stations';
 import type { Context } from '../context';
 import { locations, memberships, sessions } from '../db/schema';
 
@@ -8,7 +8,7 @@ import { locations, memberships, sessions } from '../db/schema';
 export async function deleteLocation(context: Context, id: string) {
   const { db, now, announce } = context;
   await db.select({ id: locations.id }).from(locations).where(eq(locations.id, id)).for('update');
-  await deleteChargers(context, await stationsAt(context, id));
+  await deleteChargers(context, await loadLocationStations(context, id));
   await db
     .update(sessions)
     .set({ locationId: null, carId: null, carName: null, chargerName: '', anonymisedAt: now() })

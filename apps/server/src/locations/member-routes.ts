@@ -8,7 +8,7 @@ import { memberships, users, type LocationRow } from '../db/schema';
 import { memberOf, ownerOf } from '../http/access';
 import { noContent, params, type Api, type RouteContext } from '../http/api';
 import { orNotFound, Refusal } from '../http/refusal';
-import { enqueue } from '../mail/outbox';
+import { enqueueDelivery } from '../mail/outbox';
 import { loadLocation } from './locations';
 import { acceptInvitations, removeMember } from './members';
 
@@ -31,7 +31,7 @@ async function listMembers({ db }: Context, locationId: string): Promise<Members
 async function mailInvitation(context: Context, location: LocationRow, email: string) {
   const owner = await loadUser(context, location.ownerId);
   const inviter = owner.displayName ? `${owner.displayName} (${owner.email})` : owner.email;
-  await enqueue(context, 'invitation', {
+  await enqueueDelivery(context, 'invitation', {
     email,
     inviter,
     language: owner.language,

@@ -10,7 +10,7 @@ export interface Deliveries {
   alert: { alertId: string };
 }
 
-export async function enqueue<Kind extends keyof Deliveries>(
+export async function enqueueDelivery<Kind extends keyof Deliveries>(
   { db }: Context,
   kind: Kind,
   payload: Deliveries[Kind],

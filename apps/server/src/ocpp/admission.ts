@@ -15,7 +15,7 @@ const loadByOcppId = batchByKey(
 );
 
 /** The charger that is calling, or the HTTP status to turn it away with. */
-export async function admit(
+export async function admitCharger(
   { db }: Context,
   { url = '', headers }: IncomingMessage,
 ): Promise<ChargerRef | 401 | 404> {

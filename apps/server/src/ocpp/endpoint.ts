@@ -10,7 +10,7 @@ import { isPending, PLANNER } from '../charging/commands';
 import type { Context } from '../context';
 import { commands } from '../db/schema';
 import type { NewsChannel } from '../live/news';
-import { admit } from './admission';
+import { admitCharger } from './admission';
 import { openLink, type Link } from './link';
 
 interface Admitted extends RPCClient {
@@ -42,7 +42,7 @@ export function serveChargers(context: Context, httpServer: HttpServer, channel:
 
   rpc.auth((accept, reject, { request }) => {
     const refuse = (status: number) => reject(status, STATUS_CODES[status] ?? '');
-    admit(context, request).then(
+    admitCharger(context, request).then(
       (result) => (typeof result === 'number' ? refuse(result) : accept(result)),
       () => refuse(503),
     );

@@ -1,7 +1,7 @@
 import { findCharger } from '../chargers/stations';
 import { replaceLink, updateConnector, updateStation } from '../chargers/updates';
 import { changeStation, type ChargerRef } from '../charging/changes';
-import { pendingCommands } from '../charging/commands';
+import { loadPendingCommands } from '../charging/commands';
 import { settleCommand } from '../charging/outcomes';
 import type { Context } from '../context';
 
@@ -10,7 +10,7 @@ export const recordLinkOpened = (outside: Context, charger: ChargerRef, linkId: 
     await replaceLink(context, station, { linkId, online: true, lastSeenAt: context.now() });
 
     // No answer can come on the old socket, and the new one deserves a fresh try at once.
-    const pending = await pendingCommands(context, [station]);
+    const pending = await loadPendingCommands(context, [station]);
     for (const connector of station.connectors) {
       const lost = pending.find(
         (it) => it.connectorId === connector.id && it.schedule && it.sentAt !== null,

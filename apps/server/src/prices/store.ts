@@ -67,7 +67,7 @@ const loadSpotPrices = createBatcher(
   },
 );
 
-export async function pricesFor(
+export async function loadPrices(
   context: Context,
   { priceArea, currency, gridFeePerKwh }: Tariff,
   span: Interval,

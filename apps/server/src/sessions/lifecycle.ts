@@ -3,7 +3,7 @@ import {
   localMonth,
   meterAfterStart,
   meterAfterStop,
-  meterAfterUnplug,
+  resetMeterAfterUnplug,
   SECOND,
 } from '@lowtide/core';
 import { desc, eq } from 'drizzle-orm';
@@ -130,5 +130,5 @@ export async function unplug(context: Context, connector: StationConnector, unpl
     nudgedAt: null,
     startSetback: null,
   });
-  await updateMeter(context, connector, meterAfterUnplug(connector.meter));
+  await updateMeter(context, connector, resetMeterAfterUnplug(connector.meter));
 }

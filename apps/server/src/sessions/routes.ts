@@ -12,7 +12,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { assignCar, carAt } from '../cars/cars';
-import { connectorsOf, stationsAt } from '../chargers/stations';
+import { connectorsOf, loadLocationStations } from '../chargers/stations';
 import { changeAndPlan } from '../charging/changes';
 import { sessions } from '../db/schema';
 import { memberOf, ownerOf } from '../http/access';
@@ -98,7 +98,7 @@ export function sessionRoutes(api: Api, context: RouteContext) {
           .update(sessions)
           .set({ carId, carName: car && carName(car) })
           .where(eq(sessions.id, id));
-        const inUse = connectorsOf(await stationsAt(inside, locationId)).find(
+        const inUse = connectorsOf(await loadLocationStations(inside, locationId)).find(
           (it) => it.sessionId === id,
         );
         if (inUse) await assignCar(inside, inUse, carId);

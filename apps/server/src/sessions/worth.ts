@@ -16,7 +16,7 @@ import { findConnector, type StationConnector } from '../chargers/stations';
 import type { Context } from '../context';
 import { sessions, transactions, type SessionRow } from '../db/schema';
 import { askForBackfill } from '../prices/polls';
-import { pricesFor } from '../prices/store';
+import { loadPrices } from '../prices/store';
 
 export function termsAt({ station, car, connectorNo, meter }: StationConnector) {
   const { location, name, maxKw } = station;
@@ -65,7 +65,7 @@ async function pricesOf(context: Context, session: SessionRow, trace: TracePoint
   const { pluggedInAt, unpluggedAt, endedAt, prices: kept } = session;
   const to =
     Math.max(unpluggedAt ?? 0, endedAt ?? context.now(), baselineSpan(trace, session).to) + 1;
-  const stored = await pricesFor(context, session, { from: floorTo(pluggedInAt, HOUR), to });
+  const stored = await loadPrices(context, session, { from: floorTo(pluggedInAt, HOUR), to });
   const added = stored.filter((price) => !kept.some((own) => overlapMs(own, price) > 0));
   return [...kept, ...added].sort((a, b) => a.from - b.from);
 }

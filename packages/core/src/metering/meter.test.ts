@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE } from '../time';
-import { blankMeter, meterAfterStart, meterAfterUnplug, takeReading } from './meter';
+import { blankMeter, meterAfterStart, resetMeterAfterUnplug, takeReading } from './meter';
 
 /** The meter after `minutes` of drawing `powerKw` under an offer of 16 A on `offeredPhases`. */
 function simulateDraw({ minutes, powerKw, offeredPhases = 3, takesPhases = null }: any) {
@@ -31,9 +31,9 @@ test('a three-phase car that is offered one phase is still a three-phase car', (
 test('after a single-phase car, the next is planned at its power but offered three phases', () => {
   const meter = simulateDraw({ minutes: 120, powerKw: 3.68 });
   expect(meter.takesPhases).toBe(1);
-  expect(meterAfterUnplug(meter)).toMatchObject({ takesPhases: null, takesKw: 3.68 });
+  expect(resetMeterAfterUnplug(meter)).toMatchObject({ takesPhases: null, takesKw: 3.68 });
 });
 
 test('a short, slow top-up does not lower the power of the next plan', () => {
-  expect(meterAfterUnplug(simulateDraw({ minutes: 5, powerKw: 1.2 })).takesKw).toBeNull();
+  expect(resetMeterAfterUnplug(simulateDraw({ minutes: 5, powerKw: 1.2 })).takesKw).toBeNull();
 });

@@ -90,7 +90,7 @@ export const meterAfterStart = (meter: Meter, opening: RegisterReading): Meter =
 const MIN_REPRESENTATIVE_KWH = 5;
 
 /** A car that was slow is planned at its best pace next time, or it would be late every night. */
-export function meterAfterUnplug(meter: Meter): Meter {
+export function resetMeterAfterUnplug(meter: Meter): Meter {
   const wasSlow = meter.takesKw !== null || meter.takesPhases === 1;
   const isRepresentative = deliveredKwh(meter) >= MIN_REPRESENTATIVE_KWH;
   // `takesPhases` is not kept: the next car would be offered one phase, and could never show that it takes three.

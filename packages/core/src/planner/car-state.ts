@@ -17,7 +17,7 @@ function offerBegan({ held, transactionStartedAt }: ConnectorFacts, at: number):
 }
 
 /** A car is full when it stops by itself in the middle of an offer that it has drawn from. */
-export function fullnessOf(connector: ConnectorFacts): ConnectorFacts['fullness'] {
+export function getFullness(connector: ConnectorFacts): ConnectorFacts['fullness'] {
   const { status, statusAt, fullness, meter, held, pendingLimit } = connector;
   if (status === 'charging') return fullness && 'toppingUp';
   // Some chargers report a pause as SuspendedEV, before their answer to the limit arrives.

@@ -4,7 +4,7 @@ import { deliveredKwh } from '../metering/meter';
 import { sum } from '../numbers';
 import { changesIn, constant, highestOf, stepAt, type Schedule } from '../schedule';
 import { cutAt, HOUR, SECOND, type Interval } from '../time';
-import { fullnessOf, nudgeOf } from './car-state';
+import { getFullness, nudgeOf } from './car-state';
 import type { ChargerFacts, ConnectorFacts, LocationFacts } from './facts';
 import { powerAt } from './sharing';
 
@@ -61,7 +61,7 @@ function outletOf(
   const amps = chargerAmps(supply, charger.maxKw, inUse.some((it) => phasesOf(it) === 3) ? 3 : 1);
   const reachable = charger.online && charger.linked;
   const faulted = status === 'faulted' || charger.stationFaulted;
-  const fullness = fullnessOf(connector);
+  const fullness = getFullness(connector);
   return {
     ...connector,
     charger,

@@ -18,7 +18,7 @@ export function planOf(outlet: Outlet, timetable: Timetable, facts: LocationFact
   const slots = outlet.fullness === 'full' ? [] : joined(powerOf(outlet, timetable));
   const target = timetable.targets.find((it) => it.outlet.id === outlet.id);
   return {
-    outlook: obstacleOf(outlet, timetable) ?? reasonOf(outlet, slots, timetable, facts),
+    outlook: findBlockingOutlook(outlet, timetable) ?? reasonOf(outlet, slots, timetable, facts),
     slots: slots.map((slot) => ({ ...toIsoSpan(slot), kw: slot.kw })),
     target: target
       ? {
@@ -64,7 +64,7 @@ function joined(powers: Power[]): Power[] {
 }
 
 /** What stands above any plan. */
-function obstacleOf(outlet: Outlet, { span, capacity }: Timetable): Outlook | null {
+function findBlockingOutlook(outlet: Outlet, { span, capacity }: Timetable): Outlook | null {
   const { status, control, running } = outlet;
   if (!outlet.reachable) return 'offline';
   if (outlet.faulted) return 'faulted';

@@ -19,9 +19,9 @@ import { usePrices } from '@/hooks/use-prices';
 import { useColors } from '@/theme';
 import { Column, Row } from '../base/layout';
 import { CardTitle } from '../base/Section';
-import { Text } from '../base/Text';
 import { Bar } from './Bar';
 import { DASH_PATTERN, Legend } from './Legend';
+import { Readout } from './Readout';
 import { TimeChart } from './TimeChart';
 
 interface PriceChartProps {
@@ -77,13 +77,10 @@ export function PriceChart({ title, location, span, height, priceLimit, slots }:
     <Column gap="sm">
       <Row>
         <CardTitle title={title} />
-        <Text
-          variant={touchedHour ? 'tag' : 'caption'}
-          tone={touchedHour ? undefined : 'neutral'}
-          aria-live="polite"
-        >
-          {touchedHour ? describeHour(touchedHour) : t('chart.touchHint')}
-        </Text>
+        <Readout
+          value={touchedHour ? describeHour(touchedHour) : undefined}
+          hint={t('chart.touchHint')}
+        />
       </Row>
       <TimeChart
         description={description}

@@ -4,10 +4,11 @@ import { area, curveStepAfter } from 'd3-shape';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path, Rect } from 'react-native-svg';
-import { Card, CardTitle, Column, Text } from '@/components';
+import { Card, CardTitle, Column } from '@/components';
 import type { Scale } from '@/components/charts/axes';
 import { Bar } from '@/components/charts/Bar';
 import { DASH_PATTERN, Legend } from '@/components/charts/Legend';
+import { Readout } from '@/components/charts/Readout';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useColors } from '@/theme';
@@ -50,13 +51,10 @@ export function SessionChart({ session }: { session: SessionDetail }) {
     <Card gap="sm">
       <Column>
         <CardTitle title={t('session.chartTitle')} />
-        <Text
-          variant={touchedAt ? 'tag' : 'caption'}
-          tone={touchedAt ? undefined : 'neutral'}
-          aria-live="polite"
-        >
-          {touchedAt ? describeInstant(touchedAt) : t('session.chartHint')}
-        </Text>
+        <Readout
+          value={touchedAt ? describeInstant(touchedAt) : undefined}
+          hint={t('session.chartHint')}
+        />
       </Column>
       <TimeChart
         description={t('session.chartDescription', {

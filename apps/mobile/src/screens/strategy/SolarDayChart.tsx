@@ -4,9 +4,10 @@ import { curveMonotoneX, line } from 'd3-shape';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
-import { CardTitle, Divider, StatRow, Text } from '@/components';
+import { CardTitle, Divider, StatRow } from '@/components';
 import { Bar } from '@/components/charts/Bar';
 import { DASH_PATTERN, Legend } from '@/components/charts/Legend';
+import { Readout } from '@/components/charts/Readout';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useColors } from '@/theme';
@@ -36,15 +37,17 @@ export function SolarDayChart({
   return (
     <>
       <CardTitle title={t('solar.title')} />
-      <Text variant="caption" tone="neutral" aria-live="polite">
-        {touchedHour
-          ? t('solar.readout', {
-              time: formatTimeRange(touchedHour.from, touchedHour.to),
-              solar: formatKw(touchedHour.solarKw),
-              charge: formatKw(touchedHour.chargeKw),
-            })
-          : t(hasCharging ? 'solar.explanation' : 'solar.tooWeak')}
-      </Text>
+      <Readout
+        value={
+          touchedHour &&
+          t('solar.readout', {
+            time: formatTimeRange(touchedHour.from, touchedHour.to),
+            solar: formatKw(touchedHour.solarKw),
+            charge: formatKw(touchedHour.chargeKw),
+          })
+        }
+        hint={t(hasCharging ? 'solar.explanation' : 'solar.tooWeak')}
+      />
       <TimeChart
         description={t('solar.description', { power: formatKw(peakSolarKw) })}
         span={{ from: hours[0]?.from ?? 0, to: hours.at(-1)?.to ?? 0 }}

@@ -1,6 +1,6 @@
 import { limits } from '@lowtide/contract';
 import { blankMeter } from '@lowtide/core';
-import { carsOf } from '../../cars/cars';
+import { listCars } from '../../cars/cars';
 import type { Station, StationConnector } from '../../chargers/stations';
 import type { Context } from '../../context';
 import { theRow } from '../../db/database';
@@ -22,7 +22,7 @@ export async function connectorNumbered(
     Number.isInteger(connectorNo) && connectorNo >= 1 && connectorNo <= limits.connectorsPerCharger;
   if (known || !isAllowed) return known;
 
-  const cars = await carsOf(context, station.location.ownerId);
+  const cars = await listCars(context, station.location.ownerId);
   const car = cars.length === 1 ? theRow(cars) : null;
   const row = await insertConnector(db, {
     chargerId: station.id,

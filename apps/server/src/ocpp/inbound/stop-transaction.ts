@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Station, StationConnector } from '../../chargers/stations';
 import { updateConnector, updateMeter, updateStation } from '../../chargers/updates';
 import { changeStation } from '../../charging/changes';
-import { pendingCommands } from '../../charging/commands';
+import { loadPendingCommands } from '../../charging/commands';
 import { settleObeyed } from '../../charging/outcomes';
 import type { Context } from '../../context';
 import { transactions, type TransactionRow } from '../../db/schema';
@@ -55,7 +55,8 @@ export const stopTransaction: Handler = async (outside, { charger, payload, arri
     // OCPP lets a charger leave the reason out when it is Local.
     const reason = stated.reason ?? 'Local';
     const connector = station.connectors.find((it) => it.transaction?.id === transaction.id);
-    if (connector) await stopOpen(context, connector, { stoppedAt, meterStopWh }, reason);
+    if (connector)
+      await stopOpenTransaction(context, connector, { stoppedAt, meterStopWh }, reason);
     else await completeClosed(context, transaction, reason, stoppedAt);
   });
   return { idTagInfo: { status: 'Accepted' } };
@@ -94,7 +95,12 @@ const completeClosed = (
     unpluggedAt: reason === 'EVDisconnected' ? stoppedAt : session.unpluggedAt,
   }));
 
-async function stopOpen(context: Context, connector: StationConnector, stop: Stop, reason: string) {
+async function stopOpenTransaction(
+  context: Context,
+  connector: StationConnector,
+  stop: Stop,
+  reason: string,
+) {
   const { stoppedAt: at, meterStopWh: registerWh } = stop;
   const { status, statusAt, station } = connector;
   const { count, drewAt } = meterAfter(
@@ -141,7 +147,7 @@ async function wasJustPaused(
   { id, station, held, transaction }: StationConnector,
   at: number,
 ) {
-  const sent = (await pendingCommands(context, [station])).find(
+  const sent = (await loadPendingCommands(context, [station])).find(
     (it) => it.connectorId === id && it.schedule && it.sentAt,
   );
   const schedule = sent?.schedule ?? held;

@@ -7,7 +7,7 @@ import { HEARTBEAT_SECONDS } from '../../chargers/presence';
 import { findCharger } from '../../chargers/stations';
 import { updateStation } from '../../chargers/updates';
 import { changeStation, type ChargerRef } from '../../charging/changes';
-import { withdrawUnsent } from '../../charging/commands';
+import { deleteUnsentCommands } from '../../charging/commands';
 import type { Context } from '../../context';
 import type { ChargerRow } from '../../db/schema';
 import { lenient, listOf, word } from '../inbound/payloads';
@@ -52,7 +52,7 @@ export async function setUpCharger(context: Context, charger: ChargerRef, send: 
       configured: true,
       ...(clears && { strayProfiles: null }),
     });
-    await withdrawUnsent(inside.db, charger.id);
+    await deleteUnsentCommands(inside.db, charger.id);
     return current;
   });
   if (connectors.length === 0)
