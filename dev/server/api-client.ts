@@ -43,8 +43,6 @@ export function createApiClient(
   };
 }
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 export async function signUp(
   serverUrl: string,
   account: { email: string; password: string; displayName?: string },

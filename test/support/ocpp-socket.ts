@@ -15,8 +15,6 @@ interface OcppSocketOptions extends WebSocket.ClientOptions {
   ) => object | string | null | undefined;
 }
 
-export type OcppSocket = Awaited<ReturnType<typeof openOcppSocket>>;
-
 /** An OCPP-J client with no validation. `call` resolves a CALLERROR as `{ error }`. */
 export async function openOcppSocket(
   url: string,

@@ -12,8 +12,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
-export type DateFormatters = ReturnType<typeof createDateFormatters>;
-
 /** Epoch milliseconds, or an ISO 8601 string. */
 type Instant = number | string;
 

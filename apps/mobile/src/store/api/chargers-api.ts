@@ -79,7 +79,6 @@ export const {
   useDeleteChargerMutation,
   useAssignCarMutation,
   useSendCommandMutation,
-  useGetCommandQuery,
 } = chargersApi;
 
 /** An unpaired charger is an unfinished setup: lists hide it, and the next setup reuses it. */
