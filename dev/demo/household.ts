@@ -5,10 +5,13 @@ import { chargers, users } from '@lowtide/server/db/schema/index';
 import { eq } from 'drizzle-orm';
 import { createApiClient, signUp } from '../server/api-client';
 import type { DevServer } from '../server/dev-server';
+import { generateQuotes } from '../server/sample-prices';
 import { DEMO_STRATEGY, seedHistory } from './history';
 import { demoLogins } from './logins';
 
 const DEMO_AREA = 'SE3';
+/** In EUR/MWh. With the grid fee, it is within the demo's price limit. */
+const MAX_LAUNCH_PRICE = 48;
 const INITIAL_CHARGING_MS = 38 * MINUTE;
 
 const DEMO_CARS = [
@@ -33,13 +36,21 @@ export async function startDemo(server: DevServer, { historyDays = 425 } = {}) {
   }
 }
 
-/** Puts the hours around now under the demo's price limit, so that the plan is charging at launch. */
+/** Makes the hours around now the cheapest, so that the plan is charging at launch. */
 async function lowerCurrentPrices(server: DevServer) {
   await server.waitUntilIdle();
   if (!server.usesSamplePrices) return;
   const previousHour = floorTo(Date.now(), HOUR) - HOUR;
-  for (const [index, euroPerMwh] of [48.6, 41.2, 44.9].entries()) {
-    await server.setPrice(DEMO_AREA, previousHour + index * HOUR, euroPerMwh);
+  const upcomingQuotes = generateQuotes(DEMO_AREA, {
+    from: previousHour,
+    to: previousHour + 26 * HOUR,
+  });
+  const lowestPrice = Math.min(
+    MAX_LAUNCH_PRICE,
+    ...upcomingQuotes.map(({ euroPerMwh }) => euroPerMwh),
+  );
+  for (const [index, discount] of [1, 6, 3].entries()) {
+    await server.setPrice(DEMO_AREA, previousHour + index * HOUR, lowestPrice - discount);
   }
 }
 

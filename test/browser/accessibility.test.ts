@@ -26,6 +26,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
 
     test('while signing in', async ({ app, page }) => {
+      await app.openSignedOut();
       await expect(app.getText('Charge at low tide')).toBeVisible();
       await auditScreen(page, 'welcome');
       await app.tapButton('Sign in');
@@ -37,6 +38,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
 
     test('during setup', async ({ app, page }) => {
+      await app.openSignedOut();
       await app.tapButton('Create account');
       await app.fillField('E-mail', createEmail());
       await app.tapButton('Create account');
@@ -60,7 +62,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
 
     test('on the tabs', async ({ app, demo, page }) => {
-      await app.signIn(demo.owner);
+      await app.openSignedIn(demo.owner);
       for (const tabName of ['Home', 'More', 'Prices', 'Strategy']) {
         await app.openTab(tabName);
         await auditScreen(page, tabName.toLowerCase());
@@ -78,7 +80,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await app.tapButton(buttonName);
         await auditScreen(page, screenName);
       }
-      await app.signIn(demo.owner);
+      await app.openSignedIn(demo.owner);
       await app.openTab('More');
       await openAndAudit('Load management', 'load');
       await app.tapButton('Back');

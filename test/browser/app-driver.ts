@@ -18,17 +18,27 @@ export function createAppDriver(page: Page) {
     openTab: (name: Name) => page.getByRole('tab', { name }).click(),
     fillField: (name: Name, value: string) => getField(name).fill(value),
 
-    async openApp(appUrl: string, storage: { serverUrl: string; controlUrl: string }) {
-      await page.addInitScript(`Object.assign(localStorage, ${JSON.stringify(storage)})`);
+    async openApp(
+      appUrl: string,
+      storage: { serverUrl: string; controlUrl: string; token?: string },
+    ) {
+      await page.context().setStorageState({
+        cookies: [],
+        origins: [
+          {
+            origin: appUrl,
+            localStorage: Object.entries(storage).map(([name, value]) => ({ name, value })),
+          },
+        ],
+      });
       await page.goto(appUrl);
     },
 
-    async signIn({ email, password }: { email: string; password: string }) {
-      await getButton(/Sign in|Logga in/).click();
-      await getField(/E-mail|E-post/).fill(email);
-      await getField(/Password|Lösenord/).fill(password);
-      await getButton(/Sign in|Logga in/).click();
-      await page.getByRole('tablist').waitFor();
+    async submitSignInForm({ email, password }: { email: string; password: string }) {
+      await getButton('Sign in').click();
+      await getField('E-mail').fill(email);
+      await getField('Password').fill(password);
+      await getButton('Sign in').click();
     },
   };
 }

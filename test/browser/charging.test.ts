@@ -6,7 +6,7 @@ test('check 3: Start sends RemoteStartTransaction, and the connector charges in 
   home,
 }) => {
   home.charger.plugIn(1);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await expect(app.getText('Plugged in')).toBeVisible();
 
   await app.tapButton('Start charging');
@@ -29,7 +29,7 @@ test('check 4: an unanswered Stop times out with an error, and Retry sends it ag
 }) => {
   await home.owner.put(`${home.path}/strategy`, { mode: 'immediate' });
   home.charger.plugIn(1);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await expect(app.getText('9.9')).toBeVisible();
   home.charger.habits.ignoresCommands = true;
 
@@ -56,7 +56,7 @@ test('check 7: two cars on a 3×16 A fuse are allocated 4.97 kW each', async ({
   await home.owner.put(`${home.path}/strategy`, { mode: 'immediate' });
   home.charger.plugIn(1);
   home.charger.plugIn(2);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('More');
   await app.tapButton('Load management');
   await expect(page.getByText('4.97 kW', { exact: true })).toHaveCount(2);
@@ -66,7 +66,7 @@ test('check 7: two cars on a 3×16 A fuse are allocated 4.97 kW each', async ({
 test('a new fuse reaches the charger at once', async ({ app, home, page }) => {
   await home.owner.put(`${home.path}/strategy`, { mode: 'immediate' });
   home.charger.plugIn(1);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('More');
   await app.tapButton('Load management');
   await app.tapButton('Edit the fuse');
@@ -87,7 +87,7 @@ test('the car charges under a high price limit, and pauses under a low one', asy
     await app.openTab('Home');
   }
   home.charger.plugIn(1);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
 
   await saveLimit('0,9');
   await expect(app.getText('9.9')).toBeVisible();
@@ -104,7 +104,7 @@ test("Home states the next start in the location's time zone", async ({ app, hom
   );
   await home.owner.put(`${home.path}/strategy`, { mode: 'scheduled', scheduleStart, scheduleEnd });
   home.charger.plugIn(1);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await expect(
     app.getText(new RegExp(`Waiting for your schedule. Starts (tomorrow )?${scheduleStart}`)),
   ).toBeVisible();
@@ -117,7 +117,7 @@ test('price settings are remembered across modes and restarts', async ({ app, ho
     readyBy: '07:00',
     targetKwh: 20,
   });
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('Strategy');
   await app.selectOption('Immediate');
   await app.tapButton(/^Save$/);
@@ -132,7 +132,7 @@ test('price settings are remembered across modes and restarts', async ({ app, ho
 });
 
 test('a value out of range keeps its text and shows the allowed range', async ({ app, home }) => {
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('Strategy');
   await app.fillField('Highest price', '12');
   await app.tapButton(/^Save$/);
@@ -147,7 +147,7 @@ test('check 11: with location permission denied, Solar asks for coordinates and 
   page,
 }) => {
   await context.grantPermissions([]);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('Strategy');
   await app.selectOption('Solar');
   await app.tapButton('Use my position');
@@ -160,7 +160,7 @@ test('check 11: with location permission denied, Solar asks for coordinates and 
 });
 
 test('Solar mode saves typed coordinates with its settings', async ({ app, home }) => {
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('Strategy');
   await app.selectOption('Solar');
   await app.fillField('Latitude', '59,3');
@@ -179,7 +179,7 @@ test('a fault is pushed to the device and listed under Notifications', async ({
   page,
 }) => {
   const registration = page.waitForResponse('**/me/device-token');
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await registration;
   home.charger.fault(1);
   await app.tapButton('Dismiss');

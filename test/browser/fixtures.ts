@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../dev/demo/household';
 import { demoLogins } from '../../dev/demo/logins';
-import { signUp } from '../../dev/server/api-client';
+import { createApiClient, signUp } from '../../dev/server/api-client';
 import { createScratchDatabase } from '../../dev/server/database';
 import { startDevServer, type DevServer } from '../../dev/server/dev-server';
 import { waitUntil } from '../support/wait-until';
@@ -58,7 +58,6 @@ export async function createAirplaneMode(page, server: DevServer) {
     socket.connectToServer();
     sockets.push(socket);
   });
-  await page.reload();
   return async function setAirplaneMode(enabled: boolean) {
     isEnabled = enabled;
     if (enabled) await Promise.all(sockets.splice(0).map((socket) => socket.close()));
@@ -66,7 +65,7 @@ export async function createAirplaneMode(page, server: DevServer) {
 }
 
 interface TestFixtures {
-  app: AppDriver;
+  app: AppDriver & { openSignedOut(): Promise<void>; openSignedIn(user): Promise<void> };
   home: Awaited<ReturnType<typeof createHome>>;
 }
 
@@ -91,7 +90,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   demo: [
     async ({ server }, use) => {
-      await startDemo(server, { historyDays: 130 });
+      await startDemo(server, { historyDays: 100 });
       await use(demoLogins);
     },
     { scope: 'worker' },
@@ -107,11 +106,19 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       if (['warning', 'error'].includes(message.type())) consoleMessages.push(message.text());
     });
     const app = createAppDriver(page);
-    await app.openApp(process.env.APP_URL!, {
-      serverUrl: server.url,
-      controlUrl: server.controlUrl,
+    const storage = { serverUrl: server.url, controlUrl: server.controlUrl };
+    await use({
+      ...app,
+      openSignedOut: () => app.openApp(process.env.APP_URL!, storage),
+      async openSignedIn({ email, password }) {
+        const { token } = await createApiClient(server.url).post<any>('/auth/sign-in', {
+          email,
+          password,
+        });
+        await app.openApp(process.env.APP_URL!, { ...storage, token });
+        await page.locator('[role=tablist]').waitFor();
+      },
     });
-    await use(app);
     expect(
       consoleMessages.filter(
         (text) => !EXPECTED_CONSOLE_MESSAGES.some((pattern) => pattern.test(text)),

@@ -2,7 +2,7 @@ import { createApiClient } from '../../dev/server/api-client';
 import { createEmail, expect, test, waitForCode, waitForMail } from './fixtures';
 
 async function openFromMore(app, user, rowName: string) {
-  await app.signIn(user);
+  await app.openSignedIn(user);
   await app.openTab('More');
   await app.tapButton(rowName);
 }
@@ -13,7 +13,7 @@ test('check 10: a member sees Strategy read-only, and a direct save returns 403'
   page,
   server,
 }) => {
-  await app.signIn(demo.member);
+  await app.openSignedIn(demo.member);
   await app.openTab('Strategy');
   await expect(app.getText(/Only the owner can change these settings/)).toBeVisible();
   await expect(app.getField('Highest price')).not.toBeEditable();
@@ -76,6 +76,7 @@ test('an invited person who signs up with a password proves the address and land
 }) => {
   const email = createEmail();
   await home.owner.post(`${home.path}/members`, { email });
+  await app.openSignedOut();
   await app.tapButton('Create account');
   await app.fillField('E-mail', email);
   await app.fillField('Password', 'correct horse');
@@ -87,6 +88,7 @@ test('an invited person who signs up with a password proves the address and land
 
 test('a forgotten password is replaced after a code sign-in', async ({ app, home, server }) => {
   const { email } = home.owner;
+  await app.openSignedOut();
   await app.tapButton('Sign in');
   await app.fillField('E-mail', email);
   await app.tapButton('Forgot your password?');
@@ -105,7 +107,7 @@ test('a forgotten password is replaced after a code sign-in', async ({ app, home
 });
 
 test('a revoked token leads to Sign in', async ({ app, home }) => {
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await home.owner.put('/me/password', {
     currentPassword: home.owner.password,
     password: 'a new password',
@@ -119,7 +121,7 @@ test('the favourite location opens first, and the header switches to another', a
 }) => {
   const cabin = await home.owner.post('/locations', { name: 'Cabin', priceArea: 'SE2' });
   await home.owner.patch('/me', { favouriteLocationId: cabin.id });
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.tapButton('Cabin. Switch location');
   await app.selectOption('Home');
   await expect(app.getText('No car is plugged in.')).toBeVisible();

@@ -9,7 +9,7 @@ test('check 9: a cold start in airplane mode shows cached data, a banner and a d
   server,
 }) => {
   const setAirplaneMode = await createAirplaneMode(page, server);
-  await app.signIn(demo.owner);
+  await app.openSignedIn(demo.owner);
   await expect(app.getButton('Stop charging')).toBeEnabled();
   for (const endpoint of ['getChargers', 'getLocationCars', 'getSessions', 'getMonthTotals']) {
     await expect.poll(() => readStorage(page)).toContain(`endpointName\\\\\\":\\\\\\"${endpoint}`);
@@ -26,7 +26,7 @@ test('check 9: a cold start in airplane mode shows cached data, a banner and a d
 });
 
 test('losing the network disables saving', async ({ app, home, context }) => {
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('Strategy');
   await app.fillField('Highest price', '0.1');
   await context.setOffline(true);
@@ -40,7 +40,7 @@ test('the app reconnects and catches up after a dropped socket', async ({
   server,
 }) => {
   const setAirplaneMode = await createAirplaneMode(page, server);
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await expect(app.getText('Available')).toBeVisible();
   await setAirplaneMode(true);
   await expect(app.getText(/^Offline/)).toBeVisible();
@@ -55,7 +55,7 @@ test('the app reconnects and catches up after a dropped socket', async ({
 
 test("a charger's ID is never written to storage", async ({ app, home, page }) => {
   const { ocppId } = home.charger.options;
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await app.openTab('More');
   await app.tapButton('Devices');
   await app.tapButton('Garage');
@@ -66,13 +66,13 @@ test("a charger's ID is never written to storage", async ({ app, home, page }) =
 });
 
 test('the next account sees nothing of the last', async ({ app, home, page, server }) => {
-  await app.signIn(home.owner);
+  await app.openSignedIn(home.owner);
   await expect.poll(() => readStorage(page)).toContain('Garage');
   await app.openTab('More');
   await app.tapButton(home.owner.email);
   await app.tapButton('Sign out');
   await expect.poll(() => readStorage(page)).not.toMatch(new RegExp(`Garage|${home.owner.email}`));
 
-  await app.signIn(await createUser(server));
+  await app.submitSignInForm(await createUser(server));
   await expect(app.getButton('Add a charger')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from './fixtures';
 
 test.beforeEach(async ({ app, demo }) => {
-  await app.signIn(demo.owner);
+  await app.openSignedIn(demo.owner);
   await app.openTab('Sessions');
 });
 

@@ -3,6 +3,7 @@ import { createEmail, createUser, expect, test } from './fixtures';
 const CHARGER_ID_PATTERN = /^\w{5}(-\w{5}){3}$/;
 
 async function createAccount(app) {
+  await app.openSignedOut();
   await app.tapButton('Create account');
   await app.fillField('E-mail', createEmail());
   await app.fillField('Password', 'correct horse');
@@ -65,7 +66,7 @@ test('a location takes its country and currency from the area, and a fee with a 
   server,
 }) => {
   const user = await createUser(server);
-  await app.signIn(user);
+  await app.openSignedIn(user);
   await app.openTab('Prices');
   await app.tapButton('Add a location');
   await app.tapButton('Price area');
