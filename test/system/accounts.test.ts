@@ -1,7 +1,8 @@
 import { DAY, MINUTE } from '@lowtide/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../dev/server/api-client';
 import { newEmail, newUser, signInByCode } from '../support/household';
+import { waitUntil } from '../support/wait-until';
 import { createSharedWorld } from '../support/world';
 
 const world = await createSharedWorld();
@@ -95,6 +96,30 @@ test('a password sign-in needs the current password to change it', async () => {
   expect((await user.send('PUT', '/me/password', { password: 'new password' })).body.code).toBe(
     'wrongPassword',
   );
+});
+
+test('a password change is refused if its token is revoked while it waits for the account', async () => {
+  const user = await newUser(world);
+  const revoker = await world.server.context.pool.connect();
+  onTestFinished(() => revoker.release(true));
+  await revoker.query('begin');
+  await revoker.query('select from users where id = $1 for no key update', [user.user.id]);
+
+  const reply = user.send('PUT', '/me/password', {
+    currentPassword: user.password,
+    password: 'new password',
+  });
+  await waitUntil(async () => {
+    const [blockedQuery] = await world.query(
+      `select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return blockedQuery;
+  });
+  await revoker.query('delete from tokens where user_id = $1', [user.user.id]);
+  await revoker.query('commit');
+
+  expect((await reply).status).toBe(401);
+  expect(await getSignInStatus(user.email, user.password)).toBe(200);
 });
 
 test('an invitation grants nothing to an account that has not proved its address', async () => {

@@ -2,7 +2,7 @@ import type { PushGateway } from '@lowtide/contract';
 import { HOUR, SECOND } from '@lowtide/core';
 import type { Logger } from 'pino';
 import { createBackground } from './background';
-import { updatePresence } from './chargers/presence';
+import { createPresenceTracker } from './chargers/presence';
 import { createWaker } from './charging/waking';
 import type { Clock } from './clock';
 import type { Context } from './context';
@@ -67,14 +67,14 @@ export async function startServer(options: ServerOptions) {
     options.trustProxy,
   );
   const live = serveLiveEvents(context, app.server, news);
-  const chargers = serveChargers(context, app.server, news);
+  const presence = createPresenceTracker(context);
+  const chargers = serveChargers(context, app.server, news, presence);
 
-  const startedAt = now();
   let recoverJobsAt = 0;
   let purgeAt = 0;
   /** Does whatever time has made due, and picks up what a lost message or a dead process left. */
   async function tick() {
-    await updatePresence(context, chargers.listLastMessageTimes(), startedAt);
+    await presence.updateChargers();
     await waker.wakeOverdue();
     await chargers.checkOutboxes();
     poller.poll();

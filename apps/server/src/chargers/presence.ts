@@ -9,41 +9,63 @@ export const HEARTBEAT_SECONDS = 60;
 
 const OFFLINE_AFTER_MS = 3 * HEARTBEAT_SECONDS * SECOND;
 
-/** Stores when chargers were last heard from, and notes which have gone silent or come back. */
-export async function updatePresence(
-  context: Context,
-  lastMessages: { id: string; at: number }[],
-  listeningSince: number,
-) {
+export type PresenceTracker = ReturnType<typeof createPresenceTracker>;
+
+/** Derives each charger's `lastSeenAt` and `online` from the arrival times of its messages. */
+export function createPresenceTracker(context: Context) {
   const { db, now } = context;
-  if (lastMessages.length > 0) {
-    const rows = JSON.stringify(lastMessages.map(({ id, at }) => ({ id, at: toIso(at) })));
-    // A locked row is updated on a later tick. Waiting for it could deadlock with a group commit.
-    await db.execute(sql`
+  const startedAt = now();
+  const unstoredTimesById = new Map<string, number>();
+
+  async function storeMessageTimes() {
+    const entries = [...unstoredTimesById];
+    if (entries.length === 0) return;
+    const json = JSON.stringify(entries.map(([id, at]) => ({ id, at: toIso(at) })));
+    // A locked row is skipped until the next call. Waiting for it could deadlock with a group commit.
+    const { rows: skippedRows } = await db.execute<{ id: string }>(sql`
       with outdated as (
         select id, message.at from chargers
-        join json_to_recordset(${rows}) as message(id uuid, at timestamptz) using (id)
-        where last_seen_at < message.at for no key update of chargers skip locked)
-      update chargers set last_seen_at = outdated.at from outdated where chargers.id = outdated.id`);
+        join json_to_recordset(${json}) as message(id uuid, at timestamptz) using (id)
+        where last_seen_at < message.at),
+      locked as (
+        select outdated.* from chargers join outdated using (id) for no key update of chargers skip locked),
+      updated as (
+        update chargers set last_seen_at = greatest(last_seen_at, locked.at) from locked where chargers.id = locked.id)
+      select id from outdated except select id from locked`);
+
+    const skippedIds = new Set(skippedRows.map(({ id }) => id));
+    for (const [id, at] of entries) {
+      if (!skippedIds.has(id) && unstoredTimesById.get(id) === at) unstoredTimesById.delete(id);
+    }
   }
 
-  const silentSince = now() - OFFLINE_AFTER_MS;
-  // Silence while the server itself was away is not the charger's.
-  if (silentSince < listeningSince) return;
-  const changed = await db
-    .select({ id: chargers.id, locationId: chargers.locationId })
-    .from(chargers)
-    .where(sql`${chargers.online} <> (${chargers.lastSeenAt} > ${toIso(silentSince)})`);
-  const lastMessageAtById = new Map(lastMessages.map(({ id, at }) => [id, at]));
-  await Promise.all(
-    changed.map((charger) =>
-      changeStation(context, charger, (inside, station) => {
-        const lastSeenAt = Math.max(
-          station.lastSeenAt ?? 0,
-          lastMessageAtById.get(station.id) ?? 0,
-        );
-        return updateStation(inside, station, { lastSeenAt, online: lastSeenAt > silentSince });
-      }),
-    ),
-  );
+  async function updateOnlineFlags() {
+    const cutoff = now() - OFFLINE_AFTER_MS;
+    // The server's own downtime does not count as missed heartbeats.
+    if (cutoff < startedAt) return;
+    const changed = await db
+      .select({ id: chargers.id, locationId: chargers.locationId })
+      .from(chargers)
+      .where(sql`${chargers.online} <> (${chargers.lastSeenAt} > ${toIso(cutoff)})`);
+    await Promise.all(
+      changed.map((charger) =>
+        changeStation(context, charger, (inside, station) => {
+          const lastSeenAt = Math.max(
+            station.lastSeenAt ?? 0,
+            unstoredTimesById.get(station.id) ?? 0,
+          );
+          return updateStation(inside, station, { lastSeenAt, online: lastSeenAt > cutoff });
+        }),
+      ),
+    );
+  }
+
+  return {
+    recordMessage: (chargerId: string, arrivedAt: number) =>
+      void unstoredTimesById.set(chargerId, arrivedAt),
+    async updateChargers() {
+      await storeMessageTimes();
+      await updateOnlineFlags();
+    },
+  };
 }

@@ -2,14 +2,13 @@
  * The ways to change what a plan depends on. Each locks the location and makes its pass due in the
  * transaction of the change itself, so that no change goes unplanned, even if the process dies.
  */
-import { inArray, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { findCharger, type Station } from '../chargers/stations';
 import { transact, type Context } from '../context';
-import { batchByKey, createGroupCommit } from '../db/batching';
-import { anyOf, type Database } from '../db/database';
-import { selectRow } from '../db/rows';
+import { createGroupCommit } from '../db/batching';
 import { locations, type LocationRow } from '../db/schema';
 import { orNotFound } from '../http/refusal';
+import { markLocationDue, markLocationsDue } from './location-locks';
 import { runPass } from './pass';
 
 export interface ChargerRef {
@@ -18,25 +17,6 @@ export interface ChargerRef {
 }
 
 type Work<Subject, Result> = (inside: Context, subject: Subject) => Promise<Result>;
-
-/** Locks in id order, so that two transactions cannot deadlock. */
-function markLocationsDue(db: Database, which: SQL) {
-  const lockedIds = db
-    .select({ id: locations.id })
-    .from(locations)
-    .where(which)
-    .orderBy(locations.id)
-    .for('no key update');
-  // 0 is earlier than any process's clock.
-  return db.update(locations).set({ wakeAt: 0 }).where(inArray(locations.id, lockedIds));
-}
-
-const locationRow = selectRow(locations);
-
-const markLocationDue = batchByKey(
-  (db, ids) => markLocationsDue(db, anyOf(locations.id, ids)).returning({ location: locationRow }),
-  ({ location }) => location.id,
-);
 
 const commitInGroup = createGroupCommit({ concurrency: 3 });
 
@@ -84,7 +64,7 @@ export const editLocation = <Result>(
   });
 
 /** For what many locations depend on. Call it inside the change's transaction; the next tick runs the passes. */
-export async function replanLocations({ db, announce }: Context, which: SQL) {
-  const changed = await markLocationsDue(db, which).returning({ locationId: locations.id });
+export async function replanLocations({ db, announce }: Context, condition: SQL) {
+  const changed = await markLocationsDue(db, condition).returning({ locationId: locations.id });
   for (const { locationId } of changed) announce({ about: 'location', locationId });
 }

@@ -21,18 +21,15 @@ const oneMore = (earlier: Setback | null, at: number, failed = true): Setback =>
   failed,
 });
 
-/** Call it with the location locked. Only a command's first outcome counts. */
+/** `command` must have been loaded as pending while the location was locked. */
 export async function settleCommand(
   context: Context,
   connector: StationConnector,
-  { id }: CommandRow,
+  command: CommandRow,
   outcome: Outcome,
 ) {
   const { db, now, announce } = context;
-  const command = (await loadPendingCommands(context, [connector.station])).find(
-    (pending) => pending.id === id,
-  );
-  if (!command) return;
+  const { id } = command;
   await updateCommandRow(db, { id, status: outcome });
   if (command.schedule)
     return settleLimit(context, connector, command.schedule, outcome, command.sentAt !== null);

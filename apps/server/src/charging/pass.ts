@@ -4,28 +4,15 @@ import { raiseAlerts } from '../alerts/raising';
 import { connectorsOf, loadLocationStations, type StationConnector } from '../chargers/stations';
 import { updateConnector, updateStation } from '../chargers/updates';
 import type { Context } from '../context';
-import { batchByKey } from '../db/batching';
-import { anyOf } from '../db/database';
-import { batchUpdates, selectRow } from '../db/rows';
+import { batchUpdates } from '../db/rows';
 import { locations, type CommandRow } from '../db/schema';
 import { endSession } from '../sessions/lifecycle';
 import { deadlineOf, issueCommand, loadPendingCommands, PLANNER, releaseCommand } from './commands';
 import { chargerFacts, siteFacts } from './facts';
+import { lockLocation } from './location-locks';
 import { settleCommand, tryNextForm } from './outcomes';
 
-const locationRow = selectRow(locations);
 const updateLocationRow = batchUpdates(locations);
-
-const lockLocation = batchByKey(
-  (db, ids) =>
-    db
-      .select({ location: locationRow })
-      .from(locations)
-      .where(anyOf(locations.id, ids))
-      .orderBy(locations.id)
-      .for('no key update'),
-  ({ location }) => location.id,
-);
 
 /** Call it inside a transaction. It does nothing unless the pass is due, so any number of processes may try. */
 export async function runPass(context: Context, locationId: string) {
@@ -38,7 +25,7 @@ export async function runPass(context: Context, locationId: string) {
   for (const station of stations) {
     if (ignoresItsLimits(chargerFacts(station, []))) await tryNextForm(context, station);
   }
-  const pending = await withoutOverdue(
+  const pending = await expireOverdueCommands(
     context,
     connectors,
     await loadPendingCommands(context, stations),
@@ -51,7 +38,7 @@ export async function runPass(context: Context, locationId: string) {
   );
   for (const connector of connectors) {
     const own = decision.connectors.find(({ id }) => id === connector.id);
-    if (own) pending.push(...(await carryOut(context, connector, own, pending)));
+    if (own) pending.push(...(await applyDecision(context, connector, own, pending)));
   }
   for (const station of stations) {
     if (station.strayProfiles !== 'clearWhenSafe' || !decision.safeUnlimited.includes(station.id))
@@ -65,7 +52,8 @@ export async function runPass(context: Context, locationId: string) {
   await updateLocationRow(db, { id: locationId, wakeAt: wakeAt === Infinity ? null : wakeAt });
 }
 
-async function withoutOverdue(
+/** Returns the commands that are still pending. */
+async function expireOverdueCommands(
   context: Context,
   connectors: StationConnector[],
   pending: CommandRow[],
@@ -79,7 +67,7 @@ async function withoutOverdue(
 }
 
 /** Returns the commands that it issued. */
-async function carryOut(
+async function applyDecision(
   context: Context,
   connector: StationConnector,
   decision: ConnectorDecision,

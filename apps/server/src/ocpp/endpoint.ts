@@ -5,6 +5,7 @@ import { limits } from '@lowtide/contract';
 import { MINUTE } from '@lowtide/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import { RPCServer, type RPCClient } from 'ocpp-rpc';
+import type { PresenceTracker } from '../chargers/presence';
 import type { ChargerRef } from '../charging/changes';
 import { isPending, PLANNER } from '../charging/commands';
 import type { Context } from '../context';
@@ -18,7 +19,12 @@ interface Admitted extends RPCClient {
   handshake: { request: IncomingMessage };
 }
 
-export function serveChargers(context: Context, httpServer: HttpServer, channel: NewsChannel) {
+export function serveChargers(
+  context: Context,
+  httpServer: HttpServer,
+  channel: NewsChannel,
+  presence: PresenceTracker,
+) {
   const links = new Map<string, Link>();
   const rpc = new RPCServer({
     protocols: ['ocpp1.6'],
@@ -56,6 +62,7 @@ export function serveChargers(context: Context, httpServer: HttpServer, channel:
       socket: handshake.request.socket,
       charger,
       replaced,
+      presence,
     });
     links.set(charger.id, link);
     void link.closed.then(() => links.get(charger.id) === link && links.delete(charger.id));
@@ -73,9 +80,6 @@ export function serveChargers(context: Context, httpServer: HttpServer, channel:
   });
 
   return {
-    listLastMessageTimes: () =>
-      [...links].map(([id, link]) => ({ id, at: link.getLastMessageAt() })),
-
     /** Makes up for news that was lost, and applies the deadlines by the server's clock. */
     async checkOutboxes() {
       const unsent = await context.db

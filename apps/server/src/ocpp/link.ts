@@ -5,6 +5,7 @@ import type { Socket } from 'node:net';
 import { SECOND } from '@lowtide/core';
 import { createRPCError, type IHandlersOption, type RPCClient } from 'ocpp-rpc';
 import pLimit from 'p-limit';
+import type { PresenceTracker } from '../chargers/presence';
 import type { ChargerRef } from '../charging/changes';
 import type { Context } from '../context';
 import { handlersByAction } from './inbound';
@@ -25,14 +26,17 @@ interface Connection {
   charger: ChargerRef;
   /** Settles once this charger's earlier link in this process is closed. */
   replaced: Promise<unknown> | undefined;
+  presence: PresenceTracker;
 }
 
-export function openLink(context: Context, { client, socket, charger, replaced }: Connection) {
+export function openLink(
+  context: Context,
+  { client, socket, charger, replaced, presence }: Connection,
+) {
   const { now, log, background } = context;
   const id = randomUUID();
   const outbox = createOutbox(context, client, charger, id);
   const inOrder = pLimit(1);
-  let lastMessageAt = 0;
   let maySend = false;
 
   void inOrder(async () => {
@@ -55,7 +59,8 @@ export function openLink(context: Context, { client, socket, charger, replaced }
   socket.on('resume', holdBack);
 
   client.handle(async ({ method = '', params: payload }: IHandlersOption) => {
-    const arrivedAt = (lastMessageAt = now());
+    const arrivedAt = now();
+    presence.recordMessage(charger.id, arrivedAt);
     const handler = handlersByAction.get(method);
     if (!handler) throw createRPCError('NotImplemented') as Error;
     clearTimeout(firstWord);
@@ -96,8 +101,6 @@ export function openLink(context: Context, { client, socket, charger, replaced }
     hurry: outbox.hurry,
     nudge: () => maySend && outbox.nudge(),
     setUp: () => maySend && outbox.setUp(),
-
-    getLastMessageAt: () => lastMessageAt,
 
     /** Lets the answers under way go out first. */
     close() {

@@ -4,7 +4,7 @@ import ocppRpc, { RPCClient } from 'ocpp-rpc';
 import pLimit from 'p-limit';
 import { findCharger, type Station } from '../../chargers/stations';
 import { changeAndPlan, changeStation, type ChargerRef } from '../../charging/changes';
-import { claimCommand, deadlineOf, PLANNER } from '../../charging/commands';
+import { claimCommand, deadlineOf, loadPendingCommands, PLANNER } from '../../charging/commands';
 import { settleCommand, type Outcome } from '../../charging/outcomes';
 import type { Context } from '../../context';
 import type { CommandRow } from '../../db/schema';
@@ -60,7 +60,11 @@ export function createOutbox(
   async function recordOutcome(command: CommandRow, outcome: Outcome) {
     async function settleAtStation(inside: Context, station: Station | undefined) {
       const connector = station?.connectors.find(({ id }) => id === command.connectorId);
-      if (connector) await settleCommand(inside, connector, command, outcome);
+      if (!connector) return;
+      // While the call was in flight, the command may have been settled or taken over by a driver.
+      const pending = await loadPendingCommands(inside, [charger]);
+      const current = pending.find(({ id }) => id === command.id);
+      if (current) await settleCommand(inside, connector, current, outcome);
     }
     if (!command.blocksDriver) return changeStation(context, charger, settleAtStation);
     return changeAndPlan(context, charger.locationId, async (inside) =>
