@@ -12,20 +12,8 @@ import { startDevServer } from './server/dev-server';
 const SERVER_PORT = Number(process.env.PORT || 3000);
 const APP_PORT = Number(process.env.APP_PORT || 8081);
 
-function exitWithMessage(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
-await ensureDatabase(databaseUrl).catch((error: unknown) => {
-  const { message, code = 'no answer' } = error as NodeJS.ErrnoException;
-  exitWithMessage(
-    `Cannot use PostgreSQL: ${message || code}.\n` +
-      'Start it, or set DATABASE_URL=postgres://user:password@localhost:5432/lowtide_dev in .env.',
-  );
-});
-
 async function startServerWithDemo() {
+  await ensureDatabase(databaseUrl);
   const feeds = process.env.PRICE_FEED_URL ? feedsAt(readFeedSettings(process.env)) : undefined;
   const server = await startDevServer({
     databaseUrl,
@@ -39,8 +27,9 @@ async function startServerWithDemo() {
 
 console.log('Starting the server and the demo household…');
 const server = await startServerWithDemo().catch((error: unknown) => {
-  if (error instanceof BadSetting) exitWithMessage(error.message);
-  throw error;
+  if (!(error instanceof BadSetting)) throw error;
+  console.error(error.message);
+  process.exit(1);
 });
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { BadSetting } from '@lowtide/server/settings';
 import { config as loadDotEnv } from 'dotenv';
 import pg from 'pg';
 
@@ -24,19 +25,32 @@ export async function runSql(connectionString: string, text: string, values?: un
 
 const administer = (url: string, text: string) => runSql(withName(url, 'postgres'), text);
 
+function throwSettingError(error: unknown): never {
+  const { message, code = 'no answer' } = error as NodeJS.ErrnoException;
+  throw new BadSetting(
+    `Cannot use PostgreSQL: ${message || code}.\n` +
+      'Start it, or set DATABASE_URL=postgres://user:password@localhost:5432/lowtide_dev in .env.',
+  );
+}
+
 const NO_SUCH_DATABASE = '3D000';
 
-export const ensureDatabase = (url: string) =>
-  runSql(url, 'select').catch((error: unknown) => {
-    if (error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)
-      return administer(url, `create database ${nameIn(url)}`);
-    throw error;
-  });
+export async function ensureDatabase(url: string) {
+  try {
+    await runSql(url, 'select');
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE))
+      throwSettingError(error);
+    await administer(url, `create database ${nameIn(url)}`).catch(throwSettingError);
+  }
+}
 
 /** A database on the same server for one test or benchmark: empty, or a copy of `templateUrl`. */
 export async function createScratchDatabase(templateUrl = withName(databaseUrl, 'template0')) {
   const url = withName(databaseUrl, `lowtide_scratch_${randomBytes(6).toString('hex')}`);
-  await administer(url, `create database ${nameIn(url)} template ${nameIn(templateUrl)}`);
+  await administer(url, `create database ${nameIn(url)} template ${nameIn(templateUrl)}`).catch(
+    throwSettingError,
+  );
   return {
     url,
     drop: () => administer(url, `drop database ${nameIn(url)} with (force)`),
