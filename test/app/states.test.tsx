@@ -134,3 +134,23 @@ test('the Strategy tab shows that it has unsaved input', async () => {
   await pressElement('Home', 'tab');
   expect(screen.getByRole('tab', { name: 'Unsaved' })).toBeOnTheScreen();
 });
+
+test('unsaved Strategy input stays with its location across a switch', async () => {
+  await renderApp({
+    editResources(resources) {
+      resources['/locations'].push({ ...resources['/locations'][0], id: 'cabin', name: 'Cabin' });
+      resources['/locations/cabin/strategy'] = { mode: 'priceLimit', priceLimit: 0.3 };
+    },
+  });
+  await pressElement('Strategy', 'tab');
+  await fillField('Highest price', '0,15');
+
+  await pressElement('Harbour Road. Switch location');
+  await pressElement('Cabin', 'radio');
+  expect(screen.getByLabelText('Highest price')).toHaveDisplayValue('0.30');
+
+  await pressElement('Cabin. Switch location');
+  await pressElement('Harbour Road', 'radio');
+  expect(screen.getByLabelText('Highest price')).toHaveDisplayValue('0,15');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});

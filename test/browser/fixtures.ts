@@ -14,9 +14,9 @@ const EXPECTED_CONSOLE_MESSAGES = [
   // Chromium logs every refused or failed request, and tests cause those on purpose.
   /^Failed to load resource: (the server responded with a status of 4|net::ERR_)/,
   /^WebSocket connection to .* failed/,
-  // FlashList asks for the native driver for its sticky headers, and a browser has none.
-  /^Animated: `useNativeDriver` is not supported/,
 ];
+
+export const CHARGER_ID_PATTERN = /^\w{5}(-\w{5}){3}$/;
 
 export const createEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 

@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './web-build';
 
+export const SMALL_PHONE = { width: 360, height: 640 };
+export const LARGE_PHONE = { width: 390, height: 844 };
+
 export default defineConfig({
   globalSetup: './global-setup.ts',
   outputDir: '../../test-results/browser',
@@ -11,11 +14,13 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: chromiumPath },
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
     // Far from every price area, so that a screen which uses the phone's time zone fails.
     timezoneId: 'Pacific/Auckland',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'flows', testIgnore: 'screens/*', use: { locale: 'en-GB', viewport: LARGE_PHONE } },
+    { name: 'screens', testDir: 'screens', use: { locale: 'sv-SE', viewport: SMALL_PHONE } },
+  ],
 });

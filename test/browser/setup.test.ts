@@ -1,6 +1,4 @@
-import { createEmail, createUser, expect, test } from './fixtures';
-
-const CHARGER_ID_PATTERN = /^\w{5}(-\w{5}){3}$/;
+import { CHARGER_ID_PATTERN, createEmail, createUser, expect, test } from './fixtures';
 
 async function createAccount(app) {
   await app.openSignedOut();
@@ -105,4 +103,15 @@ test('a VIN offers the models of its maker', async ({ app }) => {
   await app.selectOption('Leaf');
   await expect(app.getField('Make')).toHaveValue('Nissan');
   await expect(app.getField('AC power')).toHaveValue('6.6');
+});
+
+test('Skip asks before it discards typed input', async ({ app }) => {
+  await createAccount(app);
+  await app.fillField('Name', 'Cabin');
+  await app.tapButton('Skip');
+  await app.tapButton('Keep editing');
+  await expect(app.getField('Name')).toHaveValue('Cabin');
+  await app.tapButton('Skip');
+  await app.tapButton('Discard');
+  await expect(app.getText('First, your price area')).toBeVisible();
 });

@@ -11,6 +11,7 @@ export * from './base/ListRow';
 export * from './base/Logo';
 export * from './base/Notice';
 export * from './base/ProgressBar';
+export type { Option } from './base/RadioGroup';
 export * from './base/Section';
 export * from './base/Segments';
 export * from './base/Stat';

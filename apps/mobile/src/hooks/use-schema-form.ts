@@ -27,6 +27,10 @@ export interface FormSubmission {
   formError: string | undefined;
 }
 
+export type SchemaForm<Values extends FieldValues> = ReturnType<
+  typeof useSchemaForm<Values, unknown>
+>;
+
 export function useSchemaForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
 import { QueryBoundary, Screen } from '@/components';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { EmailProofPromptScreen, EmailProofScreen } from '@/screens/account/EmailProofScreen';
 import { NewPasswordPromptScreen } from '@/screens/account/NewPasswordPromptScreen';
@@ -107,7 +108,12 @@ function StackContainer({
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(screen) => <DiscardGuard>{screen.children}</DiscardGuard>}
+      >
+        {children}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -12,6 +12,7 @@ import { baseApi } from './api/base-api';
 import { authSlice, signedIn, signedOut, tokenRestored } from './auth-slice';
 import { connectionSlice } from './connection-slice';
 import { createAuthListener } from './auth-listener';
+import { draftsSlice } from './drafts-slice';
 import { withPersistence } from './persistence';
 import { preferencesSlice } from './preferences-slice';
 import { selectionSlice } from './selection-slice';
@@ -20,6 +21,7 @@ const combinedReducer = combineReducers({
   api: baseApi.reducer,
   auth: authSlice.reducer,
   connection: connectionSlice.reducer,
+  drafts: draftsSlice.reducer,
   preferences: preferencesSlice.reducer,
   selection: selectionSlice.reducer,
 });

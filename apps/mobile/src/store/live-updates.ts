@@ -1,7 +1,6 @@
 /** Applies the server's live events to the cache. */
-import type { LivePayloads, Session } from '@lowtide/contract';
-import { original } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing, QueryStatus } from '@reduxjs/toolkit/query';
+import type { Session } from '@lowtide/contract';
+import { QueryStatus } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import type { LiveEvent } from '@/services/adapters';
 import type { AppThunk } from '.';
@@ -9,6 +8,7 @@ import { baseApi, TAG_TYPES } from './api/base-api';
 import { chargersApi } from './api/chargers-api';
 import { sessionsApi } from './api/sessions-api';
 import { signedOut } from './auth-slice';
+import { listConnectors, patchCharger, patchConnector, type ChargerCache } from './charger-cache';
 import { connectionChanged, eventReceived } from './connection-slice';
 import { useAppDispatch, useAppSelector, useIsOnline } from './hooks';
 
@@ -19,34 +19,19 @@ const RETRY_INTERVAL_MS = 10_000;
 /** Leaves out session details, which have no subscriber and would be deleted. Their screen refetches them. */
 const refetchAll = () => invalidateTags(TAG_TYPES.filter((tagType) => tagType !== 'Session'));
 
-/** Keeps the identity of unchanged values, so that a meter reading does not redraw the plan. */
-function assignChanges(draft: object, update: object) {
-  Object.assign(draft, copyWithStructuralSharing(original(draft), update));
-}
-
-const patchConnector = (connector: LivePayloads['connector:update']) =>
-  chargersApi.util.updateQueryData('getChargers', connector.locationId, (chargers) => {
-    const cached = chargers
-      .flatMap(({ connectors }) => connectors)
-      .find(({ id }) => id === connector.id);
-    if (cached) assignChanges(cached, connector);
-  });
-
-const patchCharger = (charger: LivePayloads['charger:status']) =>
-  chargersApi.util.updateQueryData('getChargers', charger.locationId, (chargers) => {
-    const cached = chargers.find(({ id }) => id === charger.id);
-    if (cached) assignChanges(cached, charger);
-  });
-
-/** Refetches if the patch had no target, or if a response in flight may predate the event. */
-const reconcileChargers =
-  ({ id, locationId }: { id: string; locationId: string }): AppThunk =>
+/** Applies `patch` for the charger or connector with that `id`. */
+const applyChargersPatch =
+  (
+    { id, locationId }: { id: string; locationId: string },
+    patch: (draft: ChargerCache) => void,
+  ): AppThunk =>
   (dispatch, getState) => {
-    const { data = [], isLoading } =
-      chargersApi.endpoints.getChargers.select(locationId)(getState());
-    const isCached = data
-      .flatMap((charger) => [charger, ...charger.connectors])
-      .some((item) => item.id === id);
+    dispatch(chargersApi.util.updateQueryData('getChargers', locationId, patch));
+
+    const { data, isLoading } = chargersApi.endpoints.getChargers.select(locationId)(getState());
+    const chargers = data?.chargers ?? [];
+    const isCached = [...chargers, ...listConnectors(chargers)].some((item) => item.id === id);
+    // A response that is in flight may predate the event.
     if (isLoading || !isCached) dispatch(invalidateTags([{ type: 'Chargers', id: locationId }]));
   };
 
@@ -84,12 +69,10 @@ const applyLiveEvent =
     dispatch(eventReceived({ at: Date.now() }));
     switch (name) {
       case 'connector:update':
-        dispatch(patchConnector(payload));
-        dispatch(reconcileChargers(payload));
+        dispatch(applyChargersPatch(payload, (draft) => patchConnector(draft, payload)));
         break;
       case 'charger:status':
-        dispatch(patchCharger(payload));
-        dispatch(reconcileChargers(payload));
+        dispatch(applyChargersPatch(payload, (draft) => patchCharger(draft, payload)));
         dispatch(invalidateTags([{ type: 'Chargers', id: payload.id }]));
         break;
       case 'session:update':

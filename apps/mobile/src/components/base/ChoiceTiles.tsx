@@ -1,48 +1,37 @@
 import { createStyles, opacities, radii, spacing } from '@/theme';
 import { IconTile } from './Icon';
-import { Row } from './layout';
-import type { RadioGroupProps } from './Segments';
+import { RadioGroup, type RadioGroupProps } from './RadioGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-export function ChoiceTiles<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-}: RadioGroupProps<Value>) {
+export function ChoiceTiles<Value>(props: RadioGroupProps<Value>) {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} align="stretch">
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.tile, isSelected ? styles.selected : disabled && styles.disabled]}
+    <RadioGroup
+      {...props}
+      style={styles.group}
+      getOptionStyle={({ isSelected }) => [
+        styles.tile,
+        isSelected ? styles.selected : props.disabled && styles.disabled,
+      ]}
+      renderOption={({ icon, tone, label }, { isSelected }) => (
+        <>
+          {icon && <IconTile name={icon} tone={tone} />}
+          <Text
+            variant="tag"
+            align="center"
+            tone={isSelected ? 'green' : 'neutral'}
+            maxFontSizeMultiplier={1.15}
           >
-            {option.icon && <IconTile name={option.icon} tone={option.tone} />}
-            <Text
-              variant="tag"
-              align="center"
-              tone={isSelected ? 'green' : 'neutral'}
-              maxFontSizeMultiplier={1.15}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+            {label}
+          </Text>
+        </>
+      )}
+    />
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  group: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
     alignItems: 'center',

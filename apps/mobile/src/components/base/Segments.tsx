@@ -1,68 +1,38 @@
 import { ScrollView } from 'react-native';
-import { createStyles, radii, sizes, spacing, type Tone } from '@/theme';
-import { Icon, type IconName } from './Icon';
+import { createStyles, radii, sizes, spacing } from '@/theme';
+import { Icon } from './Icon';
+import { RadioGroup, type RadioGroupProps } from './RadioGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-  icon?: IconName;
-  tone?: Tone;
-}
-
-export interface RadioGroupProps<Value> {
-  /** Read by screen readers. */
-  label: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-  disabled?: boolean;
-}
 
 /** A segmented control that scrolls sideways when its options do not fit. */
-export function Segments<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-}: RadioGroupProps<Value>) {
+export function Segments<Value>(props: RadioGroupProps<Value>) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
-      aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.track}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            {option.icon && <Icon name={option.icon} size={14} tone={option.tone} />}
+      <RadioGroup
+        {...props}
+        style={styles.group}
+        getOptionStyle={({ isSelected }) => [styles.segment, isSelected && styles.selected]}
+        renderOption={({ icon, tone, label }, { isSelected }) => (
+          <>
+            {icon && <Icon name={icon} size={14} tone={tone} />}
             <Text
               variant="label"
               tone={isSelected ? 'green' : 'neutral'}
               numberOfLines={1}
               style={styles.label}
             >
-              {option.label}
+              {label}
             </Text>
-          </Touchable>
-        );
-      })}
+          </>
+        )}
+      />
     </ScrollView>
   );
 }
@@ -77,6 +47,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { flexGrow: 1, padding: 1 },
+  group: { flexGrow: 1, flexDirection: 'row' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

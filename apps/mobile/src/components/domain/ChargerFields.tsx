@@ -2,7 +2,8 @@ import { ChargerInput } from '@lowtide/contract';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNumberFormatters } from '@/hooks/use-formatters';
-import { useUpdateChargerMutation, type ChargerSummary } from '@/store/api/chargers-api';
+import { useUpdateChargerMutation } from '@/store/api/chargers-api';
+import type { ChargerSummary } from '@/store/charger-cache';
 import { FormSheet, TextField, type SheetState } from '..';
 
 export function ChargerFields({ control }: { control: Control<{ name: string; maxKw: string }> }) {

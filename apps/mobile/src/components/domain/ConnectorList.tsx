@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useNumberFormatters } from '@/hooks/use-formatters';
-import type { ChargerSummary } from '@/store/api/chargers-api';
+import type { ChargerSummary } from '@/store/charger-cache';
 import { ListRow, Section } from '..';
 import { ChargerBadge, CONNECTOR_STATE_STYLES, ConnectorBadge } from './badges';
 

@@ -1,5 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Segments, type Option } from '../base/Segments';
+import type { Option } from '../base/RadioGroup';
+import { Segments } from '../base/Segments';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 export const PHASE_OPTIONS = [1, 3].map((value) => ({ value, label: String(value) }));

@@ -1,7 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../base/Icon';
-import type { Option } from '../base/Segments';
+import type { Option } from '../base/RadioGroup';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { PickerSheet } from '../sheets/PickerSheet';

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { createStyles } from '@/theme';
 import { Icon } from '../base/Icon';
-import { DividedList } from '../base/layout';
 import { ListRow } from '../base/ListRow';
-import type { Option } from '../base/Segments';
+import { RadioGroup, type Option } from '../base/RadioGroup';
 import { Text } from '../base/Text';
-import { Touchable } from '../base/Touchable';
 import { Input } from '../forms/TextField';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -33,16 +31,17 @@ export function PickerSheet<Value>({
   onSelect,
 }: PickerSheetProps<Value>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const matches = options.filter(({ label, description = '' }) =>
     normalizeText(label + description).includes(normalizeText(searchText)),
   );
 
-  function selectOption(option: Option<Value>) {
+  function selectValue(selectedValue: Value) {
     sheet.close();
     setSearchText('');
-    onSelect(option.value);
+    onSelect(selectedValue);
   }
 
   return (
@@ -58,28 +57,26 @@ export function PickerSheet<Value>({
         />
       )}
       {matches.length === 0 && <Text tone="neutral">{t('common.noMatches')}</Text>}
-      <View role="radiogroup" aria-label={title}>
-        <DividedList>
-          {matches.map((option) => (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={option.value === value}
-              onPress={() => selectOption(option)}
-            >
-              <ListRow
-                title={option.label}
-                subtitle={option.description}
-                icon={option.icon}
-                tone={option.tone}
-                trailing={
-                  option.value === value && <Icon name="checkmark-circle" size={22} tone="green" />
-                }
-              />
-            </Touchable>
-          ))}
-        </DividedList>
-      </View>
+      <RadioGroup
+        label={title}
+        options={matches}
+        value={value}
+        onChange={selectValue}
+        getOptionStyle={({ index }) => index > 0 && styles.divided}
+        renderOption={({ label, description, icon, tone }, { isSelected }) => (
+          <ListRow
+            title={label}
+            subtitle={description}
+            icon={icon}
+            tone={tone}
+            trailing={isSelected && <Icon name="checkmark-circle" size={22} tone="green" />}
+          />
+        )}
+      />
     </Sheet>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  divided: { borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -9,7 +9,6 @@ import {
   ScreenBody,
   StackHeader,
   SubmitButton,
-  TextField,
 } from '@/components';
 import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -17,6 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useRequestCodeMutation, useSignInMutation } from '@/store/api/auth-api';
 import { signedIn } from '@/store/auth-slice';
 import { useAppDispatch } from '@/store/hooks';
+import { CredentialFields } from './CredentialFields';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -42,24 +42,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <Screen header={<StackHeader title={t('auth.signIn')} />}>
       <ScreenBody gap="lg" footer={<SubmitButton form={form} label={t('auth.signIn')} />}>
         <Intro title={t('auth.signInHeadline')} text={t('auth.signInText')} />
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          kind="email"
-          icon="mail-outline"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <TextField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          kind="password"
-          icon="lock-closed-outline"
-          returnKeyType="go"
-          onSubmitEditing={form.submitForm}
-        />
+        <CredentialFields form={form} />
         <ErrorNotice error={codeRequest.error} />
         <Button
           variant="tinted"

@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useSignUpMutation } from '@/store/api/auth-api';
 import { signedIn } from '@/store/auth-slice';
 import { useAppDispatch } from '@/store/hooks';
+import { CredentialFields } from './CredentialFields';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
@@ -41,25 +42,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          kind="email"
-          icon="mail-outline"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <TextField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint')}
-          kind="newPassword"
-          icon="lock-closed-outline"
-          returnKeyType="go"
-          onSubmitEditing={form.submitForm}
-        />
+        <CredentialFields form={form} isNewPassword />
         <Button
           variant="plain"
           label={t('auth.haveAccount')}

@@ -24,9 +24,9 @@ import {
   useGetChargerQuery,
   useGetChargersQuery,
   useRenewCredentialsMutation,
-  type ChargerSummary,
 } from '@/store/api/chargers-api';
 import { useGetLocationsQuery } from '@/store/api/locations-api';
+import type { ChargerSummary } from '@/store/charger-cache';
 
 const FEATURES = Charger.shape.supports.keyof().options;
 
@@ -38,7 +38,7 @@ export function ChargerScreen({ route: { params } }: ScreenProps<'Charger'>) {
   // Heartbeats raise no live event, so `lastSeenAt` needs a refetch.
   const charger = useGetChargersQuery(params.locationId, {
     refetchOnMountOrArgChange: true,
-  }).data?.find(({ id }) => id === params.id);
+  }).data?.chargers.find(({ id }) => id === params.id);
   const isOwner = location?.role === 'owner';
   useCloseWhenDeleted(!location || !charger);
 

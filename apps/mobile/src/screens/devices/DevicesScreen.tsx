@@ -18,8 +18,9 @@ import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { useCurrentLocation, useFavouriteLocation } from '@/hooks/use-current-location';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useGetLocationCarsQuery, useGetOwnCarsQuery } from '@/store/api/cars-api';
-import { isPaired, useGetChargersQuery } from '@/store/api/chargers-api';
+import { useGetChargersQuery } from '@/store/api/chargers-api';
 import { useGetLocationsQuery } from '@/store/api/locations-api';
+import { isPaired } from '@/store/charger-cache';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function DevicesScreen() {
               />
             )}
             <Section title={t('devices.chargers')}>
-              {chargersQuery.currentData?.filter(isPaired).map((charger) => (
+              {chargersQuery.currentData?.chargers.filter(isPaired).map((charger) => (
                 <ChargerRow
                   key={charger.id}
                   charger={charger}

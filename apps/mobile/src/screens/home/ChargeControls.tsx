@@ -1,14 +1,14 @@
-import type { Connector } from '@lowtide/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice } from '@/components';
+import type { ConnectorSummary } from '@/store/charger-cache';
 import { useIsOnline } from '@/store/hooks';
 import { useChargeCommand } from './use-charge-command';
 
 export function ChargeControls({
   connector: { id, action, pluggedInAt },
 }: {
-  connector: Connector;
+  connector: ConnectorSummary;
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -1,4 +1,3 @@
-import type { Connector } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,13 @@ import { CONNECTOR_STATE_STYLES } from '@/components/domain/badges';
 import { NoCharger } from '@/components/domain/NoCharger';
 import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
 import { useGetUserQuery } from '@/store/api/account-api';
-import { isPaired, useGetChargersQuery, type ChargerSummary } from '@/store/api/chargers-api';
+import { useGetChargersQuery } from '@/store/api/chargers-api';
+import {
+  isPaired,
+  listConnectors,
+  type ChargerSummary,
+  type ConnectorSummary,
+} from '@/store/charger-cache';
 import { ChargeControls } from './ChargeControls';
 import { PlanCard } from './PlanCard';
 import { SavingsCard } from './SavingsCard';
@@ -22,7 +27,7 @@ export function HomeScreen() {
 function Home({ location }: LocationProps) {
   return (
     <QueryBoundary query={useGetChargersQuery(location.id)} skeletonHeights={[48, 300, 88]}>
-      {(chargers) => <MemoizedOverview location={location} chargers={chargers.filter(isPaired)} />}
+      {({ chargers }) => <ConnectorOverview location={location} chargers={chargers} />}
     </QueryBoundary>
   );
 }
@@ -36,28 +41,16 @@ function EmptyHome() {
   );
 }
 
-const findBusiestConnector = (connectors: Connector[]) =>
+const findBusiestConnector = (connectors: ConnectorSummary[]) =>
   connectors.find(({ state }) => state === 'charging') ??
   connectors.find(({ pluggedInAt }) => pluggedInAt !== null);
 
 type OverviewProps = LocationProps & { chargers: ChargerSummary[] };
 
-const READING_FIELDS = ['currentKw', 'phaseAmps'];
-
-const serializeWithoutReadings = (props: OverviewProps) =>
-  JSON.stringify(props, (key, value: unknown) =>
-    READING_FIELDS.includes(key) ? undefined : value,
-  );
-
-/** A meter reading re-renders only PowerRing, which subscribes to the power itself. */
-const MemoizedOverview = memo(
-  ConnectorOverview,
-  (previous, next) => serializeWithoutReadings(previous) === serializeWithoutReadings(next),
-);
-
-function ConnectorOverview({ location, chargers }: OverviewProps) {
+const ConnectorOverview = memo(function ConnectorOverview({ location, chargers }: OverviewProps) {
   const { t } = useTranslation();
-  const connectors = chargers.flatMap((charger) => charger.connectors);
+  const pairedChargers = chargers.filter(isPaired);
+  const connectors = listConnectors(pairedChargers);
   // The selection is made once, so that the button never moves to another car under the user's thumb.
   const [selectedId, setSelectedId] = useState<string>();
   const busiestId = findBusiestConnector(connectors)?.id;
@@ -66,11 +59,13 @@ function ConnectorOverview({ location, chargers }: OverviewProps) {
   const connector = connectors.find(({ id }) => id === selectedId) ?? connectors[0];
   if (!connector) return <EmptyHome />;
 
-  const options = chargers.flatMap(({ name, connectors }) =>
+  const options = pairedChargers.flatMap(({ name, connectors }) =>
     connectors.map(({ id, connectorNo, state }) => ({
       value: id,
       label:
-        chargers.length === 1 ? t('connector.name', { connectorNo }) : `${connectorNo} · ${name}`,
+        pairedChargers.length === 1
+          ? t('connector.name', { connectorNo })
+          : `${connectorNo} · ${name}`,
       ...CONNECTOR_STATE_STYLES[state],
     })),
   );
@@ -88,16 +83,11 @@ function ConnectorOverview({ location, chargers }: OverviewProps) {
       )}
       <StatusCard location={location} connector={connector} />
       <Tiles location={location} sessionId={connector.activeSessionId} />
-      <PlanCard
-        location={location}
-        connectorId={connector.id}
-        plan={connector.plan}
-        isWaiting={connector.action === 'start'}
-      />
+      <PlanCard location={location} connector={connector} />
       <SavingsCard location={location} />
     </ScreenBody>
   );
-}
+});
 
 function InvitationNotice() {
   const { t } = useTranslation();

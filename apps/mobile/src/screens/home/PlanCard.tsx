@@ -1,32 +1,24 @@
-import type { Plan } from '@lowtide/contract';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card } from '@/components';
 import { PlanChart } from '@/components/charts/PlanChart';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { usePriceLimit } from '@/hooks/use-prices';
+import type { ConnectorSummary } from '@/store/charger-cache';
 import { useChargeCommand } from './use-charge-command';
 
-interface PlanCardProps extends LocationProps {
-  connectorId: string;
-  plan: Plan;
-  /** The main button reads Start, so this card offers the Stop that cancels the plan. */
-  isWaiting: boolean;
-}
-
-export const PlanCard = memo(function PlanCard({
+export function PlanCard({
   location,
-  connectorId,
-  plan,
-  isWaiting,
-}: PlanCardProps) {
+  connector: { id, plan, action },
+}: LocationProps & { connector: ConnectorSummary }) {
   const { t } = useTranslation();
   const priceLimit = usePriceLimit(location.id);
-  const { sendCommand, canSend } = useChargeCommand(connectorId);
+  const { sendCommand, canSend } = useChargeCommand(id);
+  // While the main button reads Start, this card offers the Stop that cancels the plan.
+  const canCancel = action === 'start' && plan.slots.length > 0;
   return (
     <Card>
       <PlanChart title={t('home.plan')} location={location} plan={plan} priceLimit={priceLimit} />
-      {isWaiting && plan.slots.length > 0 && (
+      {canCancel && (
         <Button
           variant="tinted"
           tone="neutral"
@@ -37,4 +29,4 @@ export const PlanCard = memo(function PlanCard({
       )}
     </Card>
   );
-});
+}

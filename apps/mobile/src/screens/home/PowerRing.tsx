@@ -1,4 +1,3 @@
-import type { Connector } from '@lowtide/contract';
 import { clamp } from '@lowtide/core';
 import { arc } from 'd3-shape';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Column, Icon, Row, Text } from '@/components';
 import { CONNECTOR_STATE_STYLES } from '@/components/domain/badges';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useGetChargersQuery } from '@/store/api/chargers-api';
+import type { ConnectorSummary } from '@/store/charger-cache';
 import { spacing, useColors } from '@/theme';
 
 /** In radians from the top. The ring is open at the bottom. */
@@ -25,7 +25,7 @@ const createArcPath = (fraction: number) =>
 export function PowerRing({
   connector: { id, locationId, state, fullPowerKw },
 }: {
-  connector: Connector;
+  connector: ConnectorSummary;
 }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -33,11 +33,7 @@ export function PowerRing({
   const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 164 : 180;
   const { tone, icon } = CONNECTOR_STATE_STYLES[state];
   const { currentKw = 0 } = useGetChargersQuery(locationId, {
-    selectFromResult: ({ data = [] }) => ({
-      currentKw: data
-        .flatMap(({ connectors }) => connectors)
-        .find((connector) => connector.id === id)?.currentKw,
-    }),
+    selectFromResult: ({ data }) => ({ currentKw: data?.readingsByConnectorId[id]?.currentKw }),
   });
 
   return (

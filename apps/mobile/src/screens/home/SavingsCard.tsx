@@ -1,6 +1,5 @@
 import { localMonth } from '@lowtide/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Section, Text } from '@/components';
 import type { LocationProps } from '@/components/screen/LocationScreen';
@@ -8,9 +7,7 @@ import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { useGetMonthTotalsQuery } from '@/store/api/sessions-api';
 
-export const SavingsCard = memo(function SavingsCard({
-  location: { id, currency, timeZone },
-}: LocationProps) {
+export function SavingsCard({ location: { id, currency, timeZone } }: LocationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatKwh } = useNumberFormatters();
@@ -39,4 +36,4 @@ export const SavingsCard = memo(function SavingsCard({
       />
     </Section>
   );
-});
+}

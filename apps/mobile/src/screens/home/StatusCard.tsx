@@ -1,4 +1,4 @@
-import { carName, type Connector } from '@lowtide/contract';
+import { carName } from '@lowtide/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,11 +19,15 @@ import { usePlanSummary } from '@/hooks/use-plan-summary';
 import { useGetLocationCarsQuery } from '@/store/api/cars-api';
 import { useAssignCarMutation } from '@/store/api/chargers-api';
 import { useGetStrategyQuery } from '@/store/api/strategy-api';
+import type { ConnectorSummary } from '@/store/charger-cache';
 import { useIsOffline } from '@/store/hooks';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 import { PowerRing } from './PowerRing';
 
-export function StatusCard({ location, connector }: LocationProps & { connector: Connector }) {
+export function StatusCard({
+  location,
+  connector,
+}: LocationProps & { connector: ConnectorSummary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();

@@ -1,6 +1,5 @@
 import { priceAt } from '@lowtide/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Text, type IconName } from '@/components';
 import type { LocationProps } from '@/components/screen/LocationScreen';
@@ -13,7 +12,7 @@ import type { Tone } from '@/theme';
 
 type TilesProps = LocationProps & { sessionId: string | null };
 
-export const Tiles = memo(function Tiles({ location, sessionId }: TilesProps) {
+export function Tiles({ location, sessionId }: TilesProps) {
   return (
     <Row align="stretch">
       <EnergyTile location={location} sessionId={sessionId} />
@@ -21,7 +20,7 @@ export const Tiles = memo(function Tiles({ location, sessionId }: TilesProps) {
       <ModeTile location={location} />
     </Row>
   );
-});
+}
 
 function EnergyTile({ location, sessionId }: TilesProps) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import type { Connector } from '@lowtide/contract';
 import { sum } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,12 +19,12 @@ import { EditChargerSheet } from '@/components/domain/ChargerFields';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { usePlanSummary } from '@/hooks/use-plan-summary';
-import type { ChargerSummary } from '@/store/api/chargers-api';
+import type { ChargerSummary, ConnectorSummary, Reading } from '@/store/charger-cache';
 import { spacing } from '@/theme';
 
-type ChargerLoadProps = LocationProps & { charger: ChargerSummary };
+type ChargerLoadProps = LocationProps & { charger: ChargerSummary; readings: Reading[] };
 
-export function ChargerLoadCard({ location, charger }: ChargerLoadProps) {
+export function ChargerLoadCard({ location, charger, readings }: ChargerLoadProps) {
   const { t } = useTranslation();
   const { formatKw } = useNumberFormatters();
   const sheet = useSheet();
@@ -49,7 +48,7 @@ export function ChargerLoadCard({ location, charger }: ChargerLoadProps) {
         )}
       </Row>
       <DividedList>
-        <PhaseBars location={location} charger={charger} />
+        <PhaseBars location={location} charger={charger} readings={readings} />
         {charger.connectors.map((connector) => (
           <AllocationRow key={connector.id} location={location} connector={connector} />
         ))}
@@ -61,12 +60,13 @@ export function ChargerLoadCard({ location, charger }: ChargerLoadProps) {
 
 function PhaseBars({
   location: { phases, mainFuseAmps },
-  charger: { connectors, status },
+  charger: { status },
+  readings,
 }: ChargerLoadProps) {
   const { t } = useTranslation();
   const { formatAmps, formatFixed } = useNumberFormatters();
   const ampsByPhase = Array.from({ length: phases }, (_, index) =>
-    sum(connectors.map(({ phaseAmps }) => phaseAmps[index] ?? 0)),
+    sum(readings.map(({ phaseAmps }) => phaseAmps[index] ?? 0)),
   );
 
   return (
@@ -75,7 +75,7 @@ function PhaseBars({
         <Text variant="overline" tone="neutral" grow>
           {t('load.drawByPhase')}
         </Text>
-        {connectors.some(({ ampsEstimated }) => ampsEstimated) && (
+        {readings.some(({ ampsEstimated }) => ampsEstimated) && (
           <Badge tone="amber" label={t('load.estimated')} />
         )}
       </Row>
@@ -97,7 +97,7 @@ function PhaseBars({
   );
 }
 
-function AllocationRow({ location, connector }: LocationProps & { connector: Connector }) {
+function AllocationRow({ location, connector }: LocationProps & { connector: ConnectorSummary }) {
   const { t } = useTranslation();
   const { formatKw, formatAmps } = useNumberFormatters();
   const { state, connectorNo, allocatedKw, allocatedAmps, plan } = connector;

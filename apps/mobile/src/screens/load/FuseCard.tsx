@@ -1,4 +1,4 @@
-import { LocationPatch, type Connector } from '@lowtide/contract';
+import { LocationPatch } from '@lowtide/contract';
 import { availableAmps, availableKw, sum } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,8 +16,9 @@ import { FuseFields } from '@/components/domain/FuseFields';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useUpdateLocationMutation } from '@/store/api/locations-api';
+import type { Reading } from '@/store/charger-cache';
 
-export function FuseCard({ location, connectors }: LocationProps & { connectors: Connector[] }) {
+export function FuseCard({ location, readings }: LocationProps & { readings: Reading[] }) {
   const { t } = useTranslation();
   const { formatKw, formatAmps } = useNumberFormatters();
   return (
@@ -38,7 +39,7 @@ export function FuseCard({ location, connectors }: LocationProps & { connectors:
           { label: t('load.perPhase'), value: formatAmps(availableAmps(location)) },
           {
             label: t('load.inUse'),
-            value: formatKw(sum(connectors.map(({ currentKw }) => currentKw))),
+            value: formatKw(sum(readings.map(({ currentKw }) => currentKw))),
             tone: 'blue',
           },
         ]}

@@ -3,7 +3,8 @@ import { Notice, QueryBoundary, ScreenBody } from '@/components';
 import { NoCharger } from '@/components/domain/NoCharger';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
 import { LocationScreen, type LocationProps } from '@/components/screen/LocationScreen';
-import { isPaired, useGetChargersQuery } from '@/store/api/chargers-api';
+import { useGetChargersQuery } from '@/store/api/chargers-api';
+import { isPaired } from '@/store/charger-cache';
 import { ChargerLoadCard } from './ChargerLoadCard';
 import { FuseCard } from './FuseCard';
 
@@ -16,15 +17,17 @@ function Load({ location }: LocationProps) {
   const { t } = useTranslation();
   return (
     <QueryBoundary query={useGetChargersQuery(location.id)} skeletonHeights={[160, 300]}>
-      {(chargers) => (
+      {({ chargers, readingsByConnectorId }) => (
         <ScreenBody>
           <OwnerOnlyNotice location={location} />
-          <FuseCard
-            location={location}
-            connectors={chargers.flatMap(({ connectors }) => connectors)}
-          />
+          <FuseCard location={location} readings={Object.values(readingsByConnectorId)} />
           {chargers.filter(isPaired).map((charger) => (
-            <ChargerLoadCard key={charger.id} location={location} charger={charger} />
+            <ChargerLoadCard
+              key={charger.id}
+              location={location}
+              charger={charger}
+              readings={charger.connectors.flatMap(({ id }) => readingsByConnectorId[id] ?? [])}
+            />
           ))}
           {chargers.some(isPaired) ? <Notice text={t('load.houseNotice')} /> : <NoCharger />}
         </ScreenBody>

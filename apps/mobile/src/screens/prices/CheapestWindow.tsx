@@ -9,6 +9,7 @@ import { usePrices } from '@/hooks/use-prices';
 import { capitalize, formatDuration } from '@/i18n/date-format';
 import { useGetChargersQuery } from '@/store/api/chargers-api';
 import { useGetStrategyQuery } from '@/store/api/strategy-api';
+import { listConnectors } from '@/store/charger-cache';
 
 const DEFAULT_WINDOW_MS = 3 * HOUR;
 
@@ -16,8 +17,8 @@ const DEFAULT_WINDOW_MS = 3 * HOUR;
 function useWindowLengthMs(locationId: string) {
   const { data: strategy } = useGetStrategyQuery(locationId);
   const { fullPowerKw } = useGetChargersQuery(locationId, {
-    selectFromResult({ data = [] }) {
-      const connectors = data.flatMap((charger) => charger.connectors);
+    selectFromResult({ data }) {
+      const connectors = listConnectors(data?.chargers ?? []);
       const connector = connectors.find(({ pluggedInAt }) => pluggedInAt !== null) ?? connectors[0];
       return { fullPowerKw: connector?.fullPowerKw };
     },

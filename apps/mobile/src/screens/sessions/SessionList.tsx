@@ -2,7 +2,7 @@ import type { MonthTotal } from '@lowtide/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorNotice, Notice, Skeleton, useBottomInset } from '@/components';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { useGetSessionsInfiniteQuery } from '@/store/api/sessions-api';
@@ -82,6 +82,7 @@ export function SessionList({
         )
       }
       stickyHeaderIndices={monthIndices}
+      stickyHeaderConfig={{ useNativeDriver: Platform.OS !== 'web' }}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={

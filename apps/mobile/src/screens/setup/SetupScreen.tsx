@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import StepIndicator from 'react-native-step-indicator';
 import { Button, Screen, StackHeader } from '@/components';
+import { useDiscardGuard } from '@/components/forms/DiscardGuard';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { promptClosed } from '@/store/auth-slice';
 import { useAppDispatch } from '@/store/hooks';
@@ -18,12 +19,16 @@ export function SetupScreen() {
   const dispatch = useAppDispatch();
   const [stepIndex, setStepIndex] = useState(0);
   const location = useCurrentLocation();
+  const { confirmDiscard } = useDiscardGuard();
   const step = STEPS[stepIndex];
+
+  const openPreviousStep = () => confirmDiscard(() => setStepIndex(stepIndex - 1));
+  const handleBackPress = useEffectEvent(openPreviousStep);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || stepIndex === 0) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
@@ -39,8 +44,14 @@ export function SetupScreen() {
       header={
         <StackHeader
           title={t('setup.title')}
-          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
-          action={<Button variant="plain" label={t('common.skip')} onPress={advanceStep} />}
+          onBack={stepIndex > 0 ? openPreviousStep : undefined}
+          action={
+            <Button
+              variant="plain"
+              label={t('common.skip')}
+              onPress={() => confirmDiscard(advanceStep)}
+            />
+          }
         />
       }
     >

@@ -7,6 +7,7 @@ import {
 } from '@lowtide/contract';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { useFormDraft } from '@/hooks/use-form-draft';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import type { NumberFormatters } from '@/i18n/number-format';
@@ -50,6 +51,8 @@ export function useStrategyForm(location: Location, strategy: Strategy) {
       form.resetForm(toFormValues(saved, formatters));
     },
   });
+
+  useFormDraft(`strategy/${location.id}`, form);
 
   const values = useWatch({ control: form.control });
   return {

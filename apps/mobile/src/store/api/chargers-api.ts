@@ -4,22 +4,18 @@ import type {
   ChargerInput,
   Connector,
   DriverAction,
-  LivePayloads,
 } from '@lowtide/contract';
 import type { z } from 'zod';
+import { createChargerCache, type ChargerCache, type ChargerSummary } from '../charger-cache';
 import { baseApi, getLocationTags } from './base-api';
-
-/** A charger without its credentials, which must stay out of the persisted cache. */
-export type ChargerSummary = LivePayloads['charger:status'];
 
 type ChargerFields = z.output<typeof ChargerInput>;
 
 export const chargersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getChargers: build.query<ChargerSummary[], string>({
+    getChargers: build.query<ChargerCache, string>({
       query: (locationId) => ({ url: `/locations/${locationId}/chargers` }),
-      transformResponse: (chargers: Charger[]) =>
-        chargers.map(({ ocppId, password, ...summary }) => summary),
+      transformResponse: createChargerCache,
       providesTags: (_result, _error, id) => [{ type: 'Chargers', id }, ...getLocationTags(id)],
     }),
     getCharger: build.query<Charger, string>({
@@ -80,6 +76,3 @@ export const {
   useAssignCarMutation,
   useSendCommandMutation,
 } = chargersApi;
-
-/** An unpaired charger is an unfinished setup: lists hide it, and the next setup reuses it. */
-export const isPaired = ({ status }: ChargerSummary) => status !== 'unpaired';

@@ -13,7 +13,7 @@ import {
   Text,
   TextField,
 } from '@/components';
-import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { useGuardedForm } from '@/components/forms/DiscardGuard';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import {
@@ -45,6 +45,7 @@ export function CarForm({ car, onDone }: { car?: Car; onDone: () => void }) {
     onSubmit: (fields) =>
       (car ? updateCar({ id: car.id, ...fields }) : createCar(fields)).unwrap().then(onDone),
   });
+  useGuardedForm(form);
   const { control } = form;
   const vin = useWatch({ control, name: 'vin' });
 
@@ -113,7 +114,6 @@ export function CarForm({ car, onDone }: { car?: Car; onDone: () => void }) {
           onConfirm={() => deleteCar(car.id).unwrap()}
         />
       )}
-      <DiscardGuard form={form} />
     </ScreenBody>
   );
 }

@@ -3,16 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Intro, ScreenBody, SelectField, SubmitButton } from '@/components';
 import { ChargerFields } from '@/components/domain/ChargerFields';
+import { useGuardedForm } from '@/components/forms/DiscardGuard';
 import { useCurrentLocation } from '@/hooks/use-current-location';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import {
-  isPaired,
   useCreateChargerMutation,
   useGetChargersQuery,
   useUpdateChargerMutation,
 } from '@/store/api/chargers-api';
 import { useCreateLocationMutation } from '@/store/api/locations-api';
+import { isPaired } from '@/store/charger-cache';
 import { useMarketOptions } from '../location/use-market-options';
 import { Pairing } from './Pairing';
 
@@ -62,7 +63,9 @@ function ChargerForm({
   const { formatInput } = useNumberFormatters();
   const [createCharger] = useCreateChargerMutation();
   const [updateCharger] = useUpdateChargerMutation();
-  const unpaired = useGetChargersQuery(location.id).data?.find((charger) => !isPaired(charger));
+  const unpaired = useGetChargersQuery(location.id).data?.chargers.find(
+    (charger) => !isPaired(charger),
+  );
 
   const form = useSchemaForm({
     schema: ChargerInput,
@@ -78,6 +81,8 @@ function ChargerForm({
         .unwrap()
         .then(onSaved),
   });
+  useGuardedForm(form);
+
   return (
     <ScreenBody footer={<SubmitButton form={form} label={t('common.continue')} />}>
       <Intro title={t('pairing.formHeadline')} text={t('pairing.formText')} />

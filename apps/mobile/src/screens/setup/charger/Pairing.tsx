@@ -16,7 +16,8 @@ import {
 import { ChargerCredentials } from '@/components/domain/ChargerCredentials';
 import { ConnectorList } from '@/components/domain/ConnectorList';
 import { useCountdown } from '@/hooks/use-countdown';
-import { isPaired, useGetChargerQuery } from '@/store/api/chargers-api';
+import { useGetChargerQuery } from '@/store/api/chargers-api';
+import { isPaired } from '@/store/charger-cache';
 import { useColors } from '@/theme';
 
 const PAIRING_TIMEOUT_MS = 5 * MINUTE;

@@ -16,7 +16,7 @@ import {
 import { CoordinatesFields } from '@/components/domain/CoordinatesFields';
 import { FuseFields } from '@/components/domain/FuseFields';
 import { OwnerOnlyNotice } from '@/components/domain/OwnerOnlyNotice';
-import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { useGuardedForm } from '@/components/forms/DiscardGuard';
 import { useNumberFormatters } from '@/hooks/use-formatters';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useCreateLocationMutation, useUpdateLocationMutation } from '@/store/api/locations-api';
@@ -49,6 +49,7 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
         .unwrap()
         .then(onDone),
   });
+  useGuardedForm(form);
   const [country, currency] = useWatch({ control: form.control, name: ['country', 'currency'] });
   const field = { control: form.control, readOnly: location?.role === 'member' };
 
@@ -130,7 +131,6 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
         <CoordinatesFields {...field} />
       </Card>
       {location && <LocationActions location={location} />}
-      <DiscardGuard form={form} />
     </ScreenBody>
   );
 }
