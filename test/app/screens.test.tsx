@@ -19,7 +19,7 @@ test.each([
   ['Charger', 'More', ['Devices', 'Garage'], 'AAAAA-BBBBB-CCCCC-DDDDD'],
   ['AddCharger', 'More', ['Devices', 'Add a charger'], 'Maximum power'],
   ['CarForm', 'More', ['Devices', 'Volvo EX30'], 'Delete car'],
-  ['LocationForm', 'More', ['Devices', 'Harbour Road'], 'Stockholm (SE3)'],
+  ['LocationForm', 'More', ['Devices', 'Harbour Road'], 'Sweden, Stockholm (SE3)'],
   ['Load', 'More', ['Load management'], 'Draw against the fuse'],
   ['Members', 'More', ['Members', 'Invite someone'], 'Send invitation'],
   ['Notifications', 'More', ['Notifications'], 'All quiet'],

@@ -74,7 +74,7 @@ test('a session that cost more than its baseline says how much more', async () =
   });
   await pressElement('Sessions', 'tab');
   await pressElement('Volvo EX30');
-  expect(await screen.findByText(/That is €0.30 more/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This session cost €0.30 more/)).toBeOnTheScreen();
 });
 
 test('savings in another currency are not added to the total', async () => {
@@ -153,4 +153,20 @@ test('unsaved Strategy input stays with its location across a switch', async () 
   await pressElement('Harbour Road', 'radio');
   expect(screen.getByLabelText('Highest price')).toHaveDisplayValue('0,15');
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
+test('a session with a negative cost says what it earned', async () => {
+  await renderApp({
+    editResources: (resources) => (resources['/sessions/last-night'].cost = -0.2),
+  });
+  await pressElement('Sessions', 'tab');
+  await pressElement('Volvo EX30');
+  expect(await screen.findByText(/Negative prices earned you €0.20/)).toBeOnTheScreen();
+});
+
+test("the account takes the app's language", async () => {
+  const server = await renderApp({
+    editResources: (resources) => (resources['/me'].language = 'sv'),
+  });
+  expect(server.resources['/me'].language).toBe('en');
 });

@@ -6,6 +6,9 @@ test('the screens of a forgotten password pass the audit', async ({ app, audit, 
   const email = createLongEmail();
   await app.openSignedOut();
   await audit('welcome', t('welcome.headline'));
+  await app.tapButton(t('more.preferences'));
+  await audit('welcome-preferences', t('more.appearance'));
+  await app.tapButton(t('common.close'));
   await app.tapButton(t('auth.signIn'));
   await app.fillField(t('auth.email'), email);
   await audit('sign-in', t('auth.signInHeadline'));

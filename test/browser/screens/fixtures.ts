@@ -24,6 +24,12 @@ interface WorkerFixtures {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   screenshotDirectory: [undefined, { option: true }],
 
+  page: async ({ page }, use) => {
+    await use(page);
+    // An `editReplies` handler that is still fetching would fail when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   household: [
     async ({ server }, use) => use(await createExtremeHousehold(server)),
     { scope: 'worker' },
@@ -58,5 +64,3 @@ export const editReplies = (page: Page, url: string, editBody: (body: any) => un
     const response = await route.fetch();
     await route.fulfill({ response, json: editBody(await response.json()) });
   });
-
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));

@@ -41,11 +41,14 @@ test('Load management and its sheet pass the audit', async ({ app, audit, t }) =
   await audit('load-fuse', t('load.mainFuseHint'));
 });
 
-test('Members and its sheets pass the audit', async ({ app, audit, t }) => {
+test('Members and its sheets pass the audit', async ({ app, audit, household, t }) => {
   await app.tapButton(t('members.title'));
   await audit('members', t('members.household'));
   await app.tapButton(t('members.badges.pending'));
   await audit('members-pending', t('members.pending.text'));
+  await app.tapButton(t('common.close'));
+  await app.tapButton(household.member.email);
+  await audit('members-remove', t('members.active.text'));
   await app.tapButton(t('common.close'));
   await app.tapButton(t('members.invite'));
   await audit('members-invite', t('members.inviteText'));

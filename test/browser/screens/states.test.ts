@@ -1,4 +1,6 @@
-import { DAY, toIso } from '@lowtide/core';
+import { DAY, HOUR, localTime, MINUTE, toIso } from '@lowtide/core';
+import { updateStation } from '@lowtide/server/chargers/updates';
+import { changeStation } from '@lowtide/server/charging/changes';
 import { createUser, expect } from '../fixtures';
 import { auditScreen } from './audit-screen';
 import { addMember } from './extreme-household';
@@ -61,6 +63,33 @@ test('a command timeout, a fault and its alert pass the audit', async ({
   await audit('home-fault', t('plan.outlooks.faulted'));
   await app.tapButton(t('header.unreadAlerts', { count: 1 }));
   await audit('notifications', t('notifications.new'));
+});
+
+test('a waiting car and an offline charger pass the audit', async ({
+  app,
+  audit,
+  home,
+  server,
+  t,
+}) => {
+  const [scheduleStart, scheduleEnd] = [3, 6].map((hours) =>
+    localTime(Date.now() + hours * HOUR, 'Europe/Stockholm'),
+  );
+  await home.owner.put(`${home.path}/strategy`, { mode: 'scheduled', scheduleStart, scheduleEnd });
+  home.charger.plugIn(1);
+  await app.openSignedIn(home.owner);
+  await expect(app.getText(t('connector.states.suspended'))).toBeVisible();
+  await server.simulators.setOffline(home.charger, true);
+  await audit('home-waiting', t('home.cancelPlan'));
+
+  // Skips the three minutes of missed heartbeats.
+  await changeStation(
+    server.context,
+    await home.owner.get(`/chargers/${home.chargerId}`),
+    (inside, station) =>
+      updateStation(inside, station, { online: false, lastSeenAt: Date.now() - 5 * MINUTE }),
+  );
+  await audit('home-charger-offline', t('plan.outlooks.offline'));
 });
 
 test('stale prices and estimated currents pass the audit', async ({

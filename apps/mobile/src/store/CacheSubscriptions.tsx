@@ -1,4 +1,5 @@
 import type { Location } from '@lowtide/contract';
+import { useAccountLanguageSync } from '@/hooks/use-account-language-sync';
 import { useGetUserQuery } from './api/account-api';
 import { useGetAlertsQuery } from './api/alerts-api';
 import { useGetLocationCarsQuery, useGetOwnCarsQuery } from './api/cars-api';
@@ -16,6 +17,7 @@ import { useRetryOfFailedQueries } from './live-updates';
  */
 export function CacheSubscriptions() {
   useRetryOfFailedQueries();
+  useAccountLanguageSync();
   useGetUserQuery();
   useGetAlertsQuery();
   useGetMarketQuery();

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sum } from '../numbers';
 import { HOUR, MINUTE } from '../time';
 import { energyTrace } from './energy-trace';
-import { valueSession } from './valuation';
+import { getAveragePrice, valueSession } from './valuation';
 
 const IMPOSSIBLE_KW = 26;
 
@@ -153,4 +153,12 @@ test('repeated and reordered readings change nothing', () => {
       );
     }),
   );
+});
+
+test('the average price is weighted by energy, and unaffected by rounding to cents', () => {
+  const hours = [
+    { startsAt: '2027-01-12T01:00:00.000Z', energyKwh: 0.15, pricePerKwh: 0.1, cost: 0.02 },
+    { startsAt: '2027-01-12T02:00:00.000Z', energyKwh: 0.05, pricePerKwh: 0.2, cost: 0.01 },
+  ];
+  expect(getAveragePrice(hours)).toBe(0.125);
 });

@@ -1,6 +1,6 @@
 import type { SessionHour } from '@lowtide/contract';
 import { Decimal } from 'decimal.js';
-import { priceAt, type Price } from '../prices';
+import { priceAt, roundPrice, type Price } from '../prices';
 import { cutAt, edgesOf, floorTo, HOUR, hoursOf, toIso, type Interval } from '../time';
 import { energyBefore, type TracePoint } from './energy-trace';
 
@@ -96,6 +96,21 @@ export function valueSession(trace: TracePoint[], baseline: Baseline, prices: Pr
     savings: pricesMissing ? 0 : toAmount(Decimal.max(0, baselineCost.minus(cost))),
     pricesMissing,
   };
+}
+
+/**
+ * The energy-weighted mean of the priced `hours`, or null if there is none. Dividing the cost by the
+ * energy would magnify its rounding to cents.
+ */
+export function getAveragePrice(hours: SessionHour[]) {
+  const pricedHours = hours.flatMap(({ energyKwh, pricePerKwh }) =>
+    pricePerKwh === null ? [] : { energyKwh, pricePerKwh },
+  );
+  if (pricedHours.length === 0) return null;
+  const exactCost = Decimal.sum(
+    ...pricedHours.map((hour) => Decimal.mul(hour.energyKwh, hour.pricePerKwh)),
+  );
+  return roundPrice(exactCost.div(Decimal.sum(...pricedHours.map((hour) => hour.energyKwh))));
 }
 
 /** Adds amounts of one currency without float error. */

@@ -27,11 +27,7 @@ export function Avatar({
       justify="center"
       style={{ width: size, height: size, borderRadius: radii.pill, backgroundColor }}
     >
-      <Text
-        variant={size > sizes.control ? 'heading' : 'label'}
-        tone={tone}
-        allowFontScaling={false}
-      >
+      <Text variant={size > sizes.control ? 'title' : 'label'} tone={tone} allowFontScaling={false}>
         {getInitials(name)}
       </Text>
     </Column>

@@ -18,7 +18,8 @@ export function Text({ variant = 'body', tone, align, grow, style, ...props }: T
       {...props}
       style={[
         typography[variant],
-        { color: tone ? colors[tone].strong : colors.text, textAlign: align, flexShrink: 1 },
+        { color: tone ? colors[tone].strong : colors.text, textAlign: align },
+        { flexShrink: 1, minWidth: 0 },
         grow && { flex: 1 },
         style,
       ]}

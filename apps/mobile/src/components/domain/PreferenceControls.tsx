@@ -1,8 +1,7 @@
 import type { Language } from '@lowtide/contract';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/use-language';
-import { useUpdateUserMutation } from '@/store/api/account-api';
-import { useAppDispatch, useAppSelector, useIsOnline } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferences-slice';
 import type { Appearance } from '@/theme';
 import { ChoiceTiles, Segments, Text, type Option } from '..';
@@ -15,16 +14,8 @@ const LANGUAGE_OPTIONS: Option<Language>[] = [
 export function PreferenceControls() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
   const currentLanguage = useLanguage();
   const currentAppearance = useAppSelector(({ preferences }) => preferences.appearance);
-  const [updateUser] = useUpdateUserMutation();
-
-  function changeLanguage(language: Language) {
-    dispatch(preferencesChanged({ language }));
-    // The server writes mail and alerts in the account's language.
-    if (isOnline) void updateUser({ language });
-  }
 
   return (
     <>
@@ -35,7 +26,7 @@ export function PreferenceControls() {
         label={t('more.language')}
         options={LANGUAGE_OPTIONS}
         value={currentLanguage}
-        onChange={changeLanguage}
+        onChange={(language) => dispatch(preferencesChanged({ language }))}
       />
       <Text variant="overline" tone="neutral">
         {t('more.appearance')}

@@ -29,7 +29,7 @@ export function StackHeader({ title, subtitle, action, onBack }: StackHeaderProp
           />
         )}
       </Row>
-      <Column grow>
+      <Column style={styles.titles}>
         <Text role="heading" variant="heading" align="center" numberOfLines={1}>
           {title}
         </Text>
@@ -48,5 +48,6 @@ export function StackHeader({ title, subtitle, action, onBack }: StackHeaderProp
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
-  side: { minWidth: sizes.header },
+  side: { flex: 1, minWidth: sizes.header },
+  titles: { maxWidth: '66%' },
 });

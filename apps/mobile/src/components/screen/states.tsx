@@ -19,10 +19,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, text, action }: EmptyStateProps) {
+  const styles = useStyles();
   return (
-    <Column gap="lg" align="center" justify="center" style={useStyles().emptyState}>
+    <Column gap="lg" align="center" justify="center" style={styles.emptyState}>
       <IconTile name={icon} tone={tone} size={88} />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.message}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -92,5 +93,6 @@ export function QueryBoundary<Query extends QueryResult>({
 
 const useStyles = createStyles((colors) => ({
   emptyState: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  message: { alignSelf: 'stretch' },
   block: { borderRadius: radii.lg, backgroundColor: colors.border, opacity: 0.6 },
 }));

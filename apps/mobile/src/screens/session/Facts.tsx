@@ -1,5 +1,5 @@
 import type { SessionDetail } from '@lowtide/contract';
-import { SECOND } from '@lowtide/core';
+import { getAveragePrice, SECOND } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, KeyValueRow, ListRow, Section, useSheet } from '@/components';
 import { CarPicker } from '@/components/domain/CarPicker';
@@ -14,7 +14,8 @@ export function Facts({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
   const { formatFixed, formatKw, formatPrice } = useNumberFormatters();
   const { formatDayAndTime } = useDateFormatters(session.timeZone);
-  const { endedAt, meterStopWh, energyKwh, connectorNo } = session;
+  const { endedAt, meterStopWh, connectorNo } = session;
+  const averagePrice = getAveragePrice(session.hours);
   const formatMeter = (registerWh: number) => `${formatFixed(registerWh / 1000, 3)} kWh`;
 
   return (
@@ -38,10 +39,10 @@ export function Facts({ session }: { session: SessionDetail }) {
       />
       <KeyValueRow label={t('session.averagePower')} value={formatKw(session.averageKw)} />
       <KeyValueRow label={t('session.peakPower')} value={formatKw(session.peakKw)} />
-      {energyKwh > 0 && !session.incomplete && (
+      {averagePrice !== null && !session.incomplete && (
         <KeyValueRow
           label={t('session.averagePrice')}
-          value={`${formatPrice(session.cost / energyKwh, session.currency)}/kWh`}
+          value={`${formatPrice(averagePrice, session.currency)}/kWh`}
         />
       )}
       <KeyValueRow label={t('session.meterStart')} value={formatMeter(session.meterStartWh)} />

@@ -7,12 +7,10 @@ import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 
 export function SavingsHero({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
-  const { formatMoney, formatPercent, formatKw } = useNumberFormatters();
-  const { formatTime } = useDateFormatters(session.timeZone);
-  const { cost, baselineCost, savings, currency, baseline } = session;
+  const { formatMoney, formatPercent } = useNumberFormatters();
+  const { cost, baselineCost, savings, currency } = session;
 
-  const extraCost = session.incomplete ? 0 : addAmounts([cost, -baselineCost]);
-  const maxAmount = Math.max(0.01, cost, baselineCost);
+  const maxAmount = Math.max(cost, baselineCost);
   const costBars = [
     { label: t('session.cost'), amount: cost, tone: 'green' },
     { label: t('session.baseline'), amount: baselineCost, tone: 'neutral' },
@@ -21,13 +19,13 @@ export function SavingsHero({ session }: { session: SessionDetail }) {
   return (
     <Card>
       <KeyFigure
-        label={t('session.saved')}
+        label={t(session.status === 'active' ? 'session.savedSoFar' : 'session.saved')}
         value={formatMoney(savings, currency)}
         tone={savings > 0 ? 'green' : undefined}
         accessory={
           <>
             <SessionBadge session={session} />
-            {savings > 0 && baselineCost > 0 && (
+            {savings > 0 && cost >= 0 && (
               <Badge
                 tone="green"
                 icon="trending-down"
@@ -45,20 +43,34 @@ export function SavingsHero({ session }: { session: SessionDetail }) {
             </Text>
             <Text variant="action">{formatMoney(amount, currency)}</Text>
           </Row>
-          <ProgressBar fraction={amount / maxAmount} tone={tone} />
+          {maxAmount > 0 && <ProgressBar fraction={amount / maxAmount} tone={tone} />}
         </Column>
       ))}
       <Divider />
-      <Text>
-        {t(session.status === 'active' ? 'session.comparisonSoFar' : 'session.comparison', {
-          time: formatTime(baseline.startsAt),
-          power: formatKw(baseline.kw),
-          baseline: formatMoney(baselineCost, currency),
-          cost: formatMoney(cost, currency),
-        })}
-        {extraCost > 0 &&
-          ` ${t('session.extraCost', { amount: formatMoney(extraCost, currency) })}`}
-      </Text>
+      <Comparison session={session} />
     </Card>
   );
+}
+
+function Comparison({ session }: { session: SessionDetail }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatKw } = useNumberFormatters();
+  const { formatTime } = useDateFormatters(session.timeZone);
+  const { cost, baselineCost, currency, baseline } = session;
+
+  const outcome = cost < 0 ? 'earned' : 'paid';
+  const sentences: string[] = [
+    t('session.comparison', {
+      time: formatTime(baseline.startsAt),
+      power: formatKw(baseline.kw),
+      baseline: formatMoney(baselineCost, currency),
+    }),
+    t(session.status === 'active' ? `session.${outcome}SoFar` : `session.${outcome}`, {
+      amount: formatMoney(Math.abs(cost), currency),
+    }),
+  ];
+  const extraCost = addAmounts([cost, -baselineCost]);
+  if (extraCost > 0 && !session.incomplete)
+    sentences.push(t('session.extraCost', { amount: formatMoney(extraCost, currency) }));
+  return <Text>{sentences.join(' ')}</Text>;
 }

@@ -13,6 +13,9 @@ import { TimeChart } from '@/components/charts/TimeChart';
 import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
 import { useColors } from '@/theme';
 
+/** Long enough for the time labels to differ. */
+const MIN_SPAN_MS = 4 * MINUTE;
+
 interface CurvePoint {
   at: number;
   /** Null is a gap in the readings. */
@@ -35,7 +38,7 @@ export function SessionChart({ session }: { session: SessionDetail }) {
   }));
   const from = Date.parse(session.pluggedInAt);
   const unpluggedAt = session.unpluggedAt ? Date.parse(session.unpluggedAt) : 0;
-  const to = Math.max(from + MINUTE, baseline.to, unpluggedAt, curve.at(-1)?.at ?? 0);
+  const to = Math.max(from + MIN_SPAN_MS, baseline.to, unpluggedAt, curve.at(-1)?.at ?? 0);
 
   function describeInstant(at: number) {
     const { powerKw = 0 } = curve.findLast((point) => point.at <= at) ?? {};

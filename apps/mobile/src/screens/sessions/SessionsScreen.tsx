@@ -21,7 +21,7 @@ const NO_TOTALS: MonthTotal[] = [];
 
 export function SessionsScreen() {
   const { t } = useTranslation();
-  return <LocationScreen isTab title={t('sessions.title')} Content={Sessions} />;
+  return <LocationScreen isTab title={t('tabs.Sessions')} Content={Sessions} />;
 }
 
 function Sessions({ location }: LocationProps) {

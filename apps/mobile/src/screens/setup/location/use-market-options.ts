@@ -14,24 +14,26 @@ export function useMarketOptions() {
   // Hermes has no Intl.DisplayNames, so the translations list the countries.
   const getCountryName = (country: string) => t(`countries.${country}`, { defaultValue: country });
 
+  const getCountryNames = (area: PriceArea) => listCountries(area).map(getCountryName).join(', ');
+  const collator = new Intl.Collator(i18n.language);
+
   function toAreaOption(area: PriceArea) {
-    const countryNames = listCountries(area).map(getCountryName).join(', ');
     const region: string = t(`regions.${area.code}`, { defaultValue: '' });
-    return {
-      value: area.code,
-      label: `${region || countryNames} (${area.code})`,
-      description: region && countryNames,
-    };
+    const name = region ? `${getCountryNames(area)}, ${region}` : getCountryNames(area);
+    return { value: area.code, label: `${name} (${area.code})` };
   }
 
   return {
     countryOptions: [...new Set(areas.flatMap(listCountries))]
       .map((country) => ({ value: country, label: getCountryName(country) }))
-      .sort((a, b) => a.label.localeCompare(b.label, i18n.language)),
+      .sort((a, b) => collator.compare(a.label, b.label)),
     currencyOptions: currencies.map((currency) => ({ value: currency, label: currency })),
     /** All areas if `country` is empty. */
     listAreaOptions: (country = '') =>
-      areas.filter((area) => !country || listCountries(area).includes(country)).map(toAreaOption),
+      areas
+        .filter((area) => !country || listCountries(area).includes(country))
+        .sort((a, b) => collator.compare(getCountryNames(a), getCountryNames(b)))
+        .map(toAreaOption),
     getDefaultCurrency: (areaCode: string) =>
       currencies.find((currency) => currency === findPriceArea(areaCode)?.currency) ?? 'EUR',
   };
