@@ -21,7 +21,7 @@ export function CopyRow({ label, value }: { label: string; value: string }) {
   }, [isCopied]);
 
   return (
-    <Row style={styles.row}>
+    <Row gap="none" style={styles.row}>
       <Column grow>
         <Text variant="caption" tone="neutral">
           {label}

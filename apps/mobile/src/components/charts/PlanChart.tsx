@@ -1,4 +1,4 @@
-import type { Location, Plan } from '@lowtide/contract';
+import type { Location, Outlook, Plan } from '@lowtide/contract';
 import { floorTo, HOUR } from '@lowtide/core';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '@/hooks/use-formatters';
@@ -12,6 +12,9 @@ import { PriceChart } from './PriceChart';
 
 const MIN_SPAN_MS = 12 * HOUR;
 const MAX_LISTED_PERIODS = 4;
+
+/** Their period ends at the planning horizon, which is not when charging will stop. */
+const OPEN_ENDED_OUTLOOKS: Outlook[] = ['immediate', 'manual', 'selfStarted', 'pricesMissing'];
 
 interface PlanChartProps {
   title: string;
@@ -32,6 +35,7 @@ export function PlanChart({ plan, ...props }: PlanChartProps) {
     usePrices(props.location).at(-1)?.to ?? 0,
     periods.at(-1)?.to ?? 0,
   );
+  const isOpenEnded = periods.length === 1 && OPEN_ENDED_OUTLOOKS.includes(plan.outlook);
   const hiddenCount = periods.length - MAX_LISTED_PERIODS;
 
   return (
@@ -44,7 +48,7 @@ export function PlanChart({ plan, ...props }: PlanChartProps) {
               key={period.from}
               tone="blue"
               icon="flash"
-              label={capitalize(formatPeriod(period, now))}
+              label={isOpenEnded ? t('chart.untilFull') : capitalize(formatPeriod(period, now))}
             />
           ))}
           {hiddenCount > 0 && <Badge label={t('chart.morePeriods', { count: hiddenCount })} />}
