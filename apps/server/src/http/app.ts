@@ -1,12 +1,17 @@
 import cors from '@fastify/cors';
 import { limits } from '@lowtide/contract';
-import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import Fastify, {
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifySerializerCompiler,
+} from 'fastify';
 import {
   hasZodFastifySchemaValidationErrors,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 import { accountRoutes } from '../accounts/account-routes';
 import { signInRoutes } from '../accounts/sign-in-routes';
 import { alertRoutes } from '../alerts/routes';
@@ -40,6 +45,12 @@ const routes = [
   priceRoutes,
 ];
 
+/** Strips the fields that `schema` does not list. The type provider's own serializer uses zod's slower `encode`. */
+const compileSerializer: FastifySerializerCompiler<z.ZodType> =
+  ({ schema }) =>
+  (data) =>
+    JSON.stringify(schema.parse(data));
+
 export async function createHttpApp(base: Omit<RouteContext, 'quotas'>, trustProxy: string) {
   const context = { ...base, quotas: createQuotas(base.pool) };
 
@@ -59,7 +70,7 @@ export async function createHttpApp(base: Omit<RouteContext, 'quotas'>, trustPro
   })
     .withTypeProvider<ZodTypeProvider>()
     .setValidatorCompiler(validatorCompiler)
-    .setSerializerCompiler(serializerCompiler);
+    .setSerializerCompiler(compileSerializer);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound');

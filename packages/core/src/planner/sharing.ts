@@ -51,9 +51,10 @@ const onCharger = <T extends { outlet: Outlet }>(items: T[], { charger }: Outlet
 
 const totalAmps = (uses: Use[]) => sum(uses.map((use) => use.amps));
 
+const isSwitched = (use: Use) => use.outlet.control === 'switched';
+
 /** The connectors of a charger that takes no limit share its maximum, so it counts once. */
 function fuseLoad(uses: Use[]): number {
-  const isSwitched = (use: Use) => use.outlet.control === 'switched';
   const switched = uses.filter((use) => isSwitched(use) && use.amps > 0);
   const byCharger = new Map(
     switched.map(({ outlet }) => [outlet.charger, onCharger(switched, outlet)]),
@@ -93,9 +94,8 @@ export function share(claims: Claim[], { supply, reserved }: Capacity, at: numbe
 }
 
 function shareEqually(claims: Claim[], taken: Use[], supply: Supply): Share[] {
-  const arrival = ({ outlet }: Claim) => outlet.arrival;
   const admitted: (Use & Limit & { mostAmps: number })[] = [];
-  for (const claim of [...claims].sort((a, b) => arrival(a) - arrival(b))) {
+  for (const claim of [...claims].sort((a, b) => a.outlet.arrival - b.outlet.arrival)) {
     const { outlet, phases = outlet.phases } = claim;
     const others = [...taken, ...admitted];
     if (outlet.control === 'switched') {

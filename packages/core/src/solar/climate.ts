@@ -14,18 +14,18 @@ const CLEARNESS = [
   { lat: 90, index: 0.25 },
 ];
 
+const CLEARNESS_BANDS = pairs(CLEARNESS);
+
 /** 1 at the height of summer and -1 in the depth of winter. */
 const summerness = (lat: number, dayOfYear: number, peakDay: number) =>
   Math.sign(lat) * Math.cos((2 * Math.PI * (dayOfYear - peakDay)) / 365);
 
 export function clearnessIndex(lat: number, dayOfYear: number): number {
   const degrees = Math.abs(lat);
-  const [yearly = 0] = pairs(CLEARNESS)
-    .filter(([, to]) => degrees <= to.lat)
-    .map(
-      ([from, to]) =>
-        from.index + ((to.index - from.index) * (degrees - from.lat)) / (to.lat - from.lat),
-    );
+  const [yearly = 0] = CLEARNESS_BANDS.filter(([, to]) => degrees <= to.lat).map(
+    ([from, to]) =>
+      from.index + ((to.index - from.index) * (degrees - from.lat)) / (to.lat - from.lat),
+  );
   return yearly + 0.075 * Math.min(1, degrees / 50) ** 2 * summerness(lat, dayOfYear, 180);
 }
 
