@@ -18,6 +18,7 @@ export function CredentialFields<Values extends { email: string; password: strin
         control={form.control}
         name={'email' as Path<Values>}
         label={t('auth.email')}
+        placeholder={t('auth.emailPlaceholder')}
         kind="email"
         icon="mail-outline"
         returnKeyType="next"

@@ -79,6 +79,7 @@ function InviteButton({ locationId }: { locationId: string }) {
             name="email"
             label={t('auth.email')}
             hint={t('members.inviteText')}
+            placeholder={t('auth.emailPlaceholder')}
             kind="email"
             autoComplete="off"
             icon="mail-outline"
