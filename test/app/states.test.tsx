@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fillField, pressElement, renderApp } from './render-app';
@@ -169,4 +170,27 @@ test("the account takes the app's language", async () => {
     editResources: (resources) => (resources['/me'].language = 'sv'),
   });
   expect(server.resources['/me'].language).toBe('en');
+});
+
+test('a cache of an older version is dropped, and the preferences are kept', async () => {
+  const outdatedQuery = {
+    status: 'fulfilled',
+    endpointName: 'getChargers',
+    originalArgs: 'home',
+    data: [],
+  };
+  await AsyncStorage.setItem(
+    'persist:lowtide',
+    JSON.stringify({
+      _persist: JSON.stringify({ version: 1, rehydrated: true }),
+      preferences: JSON.stringify({ appearance: 'system', language: 'sv' }),
+      api: JSON.stringify({
+        queries: { 'getChargers("home")': outdatedQuery },
+        mutations: {},
+        provided: { tags: {}, keys: {} },
+      }),
+    }),
+  );
+  await renderApp();
+  expect(await screen.findByRole('button', { name: 'Starta laddning' })).toBeEnabled();
 });

@@ -32,7 +32,7 @@ test('the screens of an invited sign-up pass the audit', async ({ app, audit, ho
   await app.tapButton(t('auth.createAccount'));
   await audit('email-proof', t('account.invitedHeadline'));
   await app.tapButton(t('common.skip'));
-  for (let step = 1; step <= 3; step++) await app.tapButton(t('common.skip'));
+  for (let setupStep = 1; setupStep <= 3; setupStep++) await app.tapButton(t('common.skip'));
   await audit('home-invitation', t('account.invitationWaiting'));
 });
 

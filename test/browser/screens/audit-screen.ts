@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 const MAX_SCREENSHOT_HEIGHT = 2000;
 
-async function waitUntilSettled(page: Page) {
+async function waitForAnimations(page: Page) {
   await page.evaluate(
     'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
   );
@@ -53,7 +53,7 @@ async function saveScreenshots(page: Page, pathPrefix: string) {
 
   const { width, height } = page.viewportSize()!;
   await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_SCREENSHOT_HEIGHT) });
-  await waitUntilSettled(page);
+  await waitForAnimations(page);
   await page.screenshot({ path: `${pathPrefix}-whole.png` });
   await page.setViewportSize({ width, height });
 }
@@ -62,7 +62,7 @@ async function saveScreenshots(page: Page, pathPrefix: string) {
 export async function auditScreen(page: Page, screenName: string, screenshotDirectory?: string) {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    await waitUntilSettled(page);
+    await waitForAnimations(page);
     expect.soft(await listSeriousViolations(page), `${screenName} in ${colorScheme}`).toEqual([]);
     if (screenshotDirectory)
       await saveScreenshots(page, `${screenshotDirectory}/${screenName}-${colorScheme}`);

@@ -25,8 +25,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   screenshotDirectory: [undefined, { option: true }],
 
   page: async ({ page }, use) => {
+    // The dev build's push banner would cover the header.
+    await page.route('**/notifications/*', (route) => route.fulfill({ json: [] }));
     await use(page);
-    // An `editReplies` handler that is still fetching would fail when the page closes.
+    // A `rewriteResponses` handler that is still fetching would fail when the page closes.
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
@@ -58,8 +60,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     }),
 });
 
-/** Rewrites the server's JSON replies to `url`, for a state that would take long to reach. */
-export const editReplies = (page: Page, url: string, editBody: (body: any) => unknown) =>
+/** Rewrites the server's JSON responses to `url`, for a state that would take long to reach. */
+export const rewriteResponses = (page: Page, url: string, editBody: (body: any) => unknown) =>
   page.route(url, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: editBody(await response.json()) });

@@ -4,11 +4,11 @@ import { changeStation } from '@lowtide/server/charging/changes';
 import { createUser, expect } from '../fixtures';
 import { auditScreen } from './audit-screen';
 import { addMember } from './extreme-household';
-import { editReplies, test } from './fixtures';
+import { rewriteResponses, test } from './fixtures';
 
 test('the empty states pass the audit', async ({ app, audit, page, server, t }) => {
   const user = await createUser(server);
-  await editReplies(page, '**/prices?*', () => []);
+  await rewriteResponses(page, '**/prices?*', () => []);
   await app.openSignedIn(user);
   await app.openTab(t('tabs.Prices'));
   await audit('no-location', t('location.emptyTitle'));
@@ -43,23 +43,18 @@ test("a member's Strategy with no mode passes the audit", async ({
   await audit('member-no-mode', t('strategy.emptyTitle'));
 });
 
-test('a command timeout, a fault and its alert pass the audit', async ({
-  app,
-  audit,
-  home,
-  page,
-  t,
-}) => {
-  await editReplies(page, '**/commands/*', (command) => ({ ...command, status: 'timeout' }));
+test('a command timeout passes the audit', async ({ app, audit, home, page, t }) => {
+  await rewriteResponses(page, '**/commands/*', (command) => ({ ...command, status: 'timeout' }));
   home.charger.plugIn(1);
   await app.openSignedIn(home.owner);
   home.charger.habits.ignoresCommands = true;
   await app.tapButton(t('home.start'));
   await audit('home-timeout', t('home.failures.timeout'));
+});
 
-  home.charger.fault(2);
-  await app.selectOption(t('connector.name', { connectorNo: 2 }));
-  await app.tapButton('Dismiss');
+test('a fault and its alert pass the audit', async ({ app, audit, home, t }) => {
+  home.charger.fault(1);
+  await app.openSignedIn(home.owner);
   await audit('home-fault', t('plan.outlooks.faulted'));
   await app.tapButton(t('header.unreadAlerts', { count: 1 }));
   await audit('notifications', t('notifications.new'));
@@ -92,33 +87,30 @@ test('a waiting car and an offline charger pass the audit', async ({
   await audit('home-charger-offline', t('plan.outlooks.offline'));
 });
 
-test('stale prices and estimated currents pass the audit', async ({
-  app,
-  audit,
-  household,
-  page,
-  t,
-}) => {
+test('stale prices pass the audit', async ({ app, audit, household, page, t }) => {
   const fetchedAt = toIso(Date.now() - 2 * DAY);
-  await editReplies(page, '**/prices?*', (points) =>
+  await rewriteResponses(page, '**/prices?*', (points) =>
     points.map((point) => ({ ...point, fetchedAt })),
   );
-  await editReplies(page, `**${household.path}/chargers`, (chargers) => {
+  await app.openSignedIn(household.owner);
+  await app.openTab(t('tabs.Prices'));
+  await audit('prices-stale', t('prices.stale'));
+});
+
+test('estimated currents pass the audit', async ({ app, audit, household, page, t }) => {
+  await rewriteResponses(page, `**${household.path}/chargers`, (chargers) => {
     chargers[0].connectors[1].ampsEstimated = true;
     return chargers;
   });
   await app.openSignedIn(household.owner);
-  await app.openTab(t('tabs.Prices'));
-  await audit('prices-stale', t('prices.stale'));
   await app.openTab(t('tabs.More'));
   await app.tapButton(t('load.title'));
   await audit('load-estimated', t('load.estimated'));
 });
 
-test('loading, a failed request and being offline pass the audit', async ({
+test('a request that is pending and then fails passes the audit', async ({
   app,
   audit,
-  context,
   household,
   page,
   screenshotDirectory,
@@ -134,7 +126,16 @@ test('loading, a failed request and being offline pass the audit', async ({
   await page.route('**/sessions/months*', (route) => route.abort());
   for (const route of heldRoutes) await route.abort();
   await audit('load-failed', t('common.loadFailed'));
+});
 
+test('being offline with unsaved input passes the audit', async ({
+  app,
+  audit,
+  context,
+  household,
+  t,
+}) => {
+  await app.openSignedIn(household.owner);
   await app.openTab(t('tabs.Strategy'));
   await app.selectOption(t('strategy.modes.immediate'));
   await app.openTab(t('tabs.Home'));

@@ -1,4 +1,4 @@
-/** The form in which a location's chargers are cached. */
+/** The shape in which a location's chargers are cached. */
 import type { Charger, Connector, LivePayloads } from '@lowtide/contract';
 import { original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';

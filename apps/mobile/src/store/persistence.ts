@@ -2,9 +2,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
 import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
-import { createTransform, persistReducer } from 'redux-persist';
+import { createTransform, persistReducer, type PersistMigrate } from 'redux-persist';
 import type { RootState } from '.';
 import type { ConnectionState } from './connection-slice';
+
+/** Increment it when the shape of a cached response changes. */
+const CACHE_VERSION = 2;
 
 /** The number of most recently fetched entries to persist for each endpoint. */
 const MAX_ENTRIES_BY_ENDPOINT = {
@@ -56,11 +59,18 @@ function selectPersistedConnection({ syncedAt }: ConnectionState): ConnectionSta
   return { status: 'connecting', syncedAt };
 }
 
+/** Keeps the preferences. The server still has everything that is dropped. */
+const dropOutdatedCache: PersistMigrate = (state) => {
+  const isOutdated = state && state._persist.version !== CACHE_VERSION;
+  return Promise.resolve(isOutdated ? { ...state, api: undefined } : state);
+};
+
 export const withPersistence = (reducer: Reducer<RootState>) =>
   persistReducer<RootState>(
     {
       key: 'lowtide',
-      version: 1,
+      version: CACHE_VERSION,
+      migrate: dropOutdatedCache,
       storage: AsyncStorage,
       whitelist: ['api', 'connection', 'preferences'],
       throttle: 250,

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../base/Button';
 import { Text } from '../base/Text';
 import { Sheet } from '../sheets/Sheet';
@@ -20,6 +21,7 @@ export function DiscardGuard({ children }: PropsWithChildren) {
   const [request, setRequest] = useState<{ leaveForm: () => void }>();
 
   function confirmDiscard(leaveForm: () => void) {
+    Keyboard.dismiss();
     if (hasUnsavedInput) setRequest({ leaveForm });
     else leaveForm();
   }

@@ -11,11 +11,13 @@ export const accountApi = baseApi.injectEndpoints({
     updateUser: build.mutation<User, z.output<typeof UserPatch>>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
       invalidatesTags: ['Account', 'Alerts'],
-      // Optimistic, because a native switch springs back unless its value changes at once.
-      async onQueryStarted({ notifications }, { dispatch, queryFulfilled }) {
+      // Optimistic, because a native switch springs back unless its value changes at once, and
+      // `useAccountLanguageSync` compares against the cached language.
+      async onQueryStarted({ notifications, language }, { dispatch, queryFulfilled }) {
         const patch = dispatch(
           accountApi.util.updateQueryData('getUser', undefined, (user) => {
             Object.assign(user.notifications, notifications);
+            if (language) user.language = language;
           }),
         );
         await queryFulfilled.catch(patch.undo);
