@@ -101,6 +101,13 @@ test('a new currency converts the price limit', async () => {
   expect(await home.owner.get(`${home.path}/strategy`)).toMatchObject({ priceLimit: 1.12 });
 });
 
+test('a converted price limit stays within the allowed range', async () => {
+  const { home } = await createHistory();
+  await home.choose({ mode: 'priceLimit', priceLimit: 2 });
+  await home.owner.patch(home.path, { currency: 'SEK' });
+  expect(await home.owner.get(`${home.path}/strategy`)).toMatchObject({ priceLimit: 10 });
+});
+
 test('generated sessions, read page by page, add up to their months', async () => {
   const { home, addSession, getMonths } = await createHistory({
     start: '2027-01-29T12:10',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Vin } from './cars';
-import { decimal, readNumber, TimeOfDay } from './fields';
+import { decimal, readNumber, TimeOfDay, whole } from './fields';
 
 test.each([
   ['0,12', 0.12],
@@ -36,6 +36,10 @@ test.each([
 
 test.each(['25:00', '7:60', '7:5', '13 pm'])('"%s" is not a time', (text) => {
   expect(TimeOfDay.safeParse(text).success).toBe(false);
+});
+
+test.each(['16 A', '16,5'])('"%s" in an integer field asks for a whole number', (text) => {
+  expect(whole(6, 250).safeParse(text).error.issues[0].message).toBe('Enter a whole number.');
 });
 
 test('a VIN may have spaces and any letter case', () => {

@@ -44,20 +44,21 @@ export function readNumber(typed: string): number | undefined {
   return /^[-+]?(\d{1,15}(\.\d*)?|\.\d+)$/.test(text) ? Number(text) + 0 : undefined;
 }
 
-export const decimal = (min: number, max: number) =>
+const createNumberField = (kind: 'number' | 'wholeNumber', min: number, max: number) =>
   z
     .union([z.number(), z.string()], whenMissing)
     .meta({ description: `${min} to ${max}` })
     .transform(
       reading((typed: number | string): number | Problem => {
         const value = typeof typed === 'number' ? typed : readNumber(typed);
-        if (value === undefined) return { kind: 'number' };
+        if (value === undefined) return { kind };
+        if (kind === 'wholeNumber' && !Number.isInteger(value)) return { kind };
         return value < min || value > max ? { kind: 'range', min, max } : value;
       }),
     );
 
-export const whole = (min: number, max: number) =>
-  decimal(min, max).refine(Number.isInteger, reporting({ kind: 'wholeNumber' }));
+export const decimal = (min: number, max: number) => createNumberField('number', min, max);
+export const whole = (min: number, max: number) => createNumberField('wholeNumber', min, max);
 
 export const line = (max: number) =>
   typedText((text) => {

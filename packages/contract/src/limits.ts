@@ -5,6 +5,8 @@ export const limits = {
   chargersPerLocation: 20,
   membersPerLocation: 20,
   connectorsPerCharger: 8,
+  minPriceLimit: -1,
+  maxPriceLimit: 10,
   priceQueryDays: 31,
   commandTimeoutMs: 30_000,
 } as const;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clearable, decimal, Id, Instant, TimeOfDay, whole } from './fields';
+import { limits } from './limits';
 import { CoordinatesInput } from './locations';
 import { Plan } from './plans';
 import { reporting } from './problems';
@@ -27,7 +28,7 @@ export type Strategy = z.infer<typeof Strategy>;
 const PriceLimitInput = z
   .object({
     mode: z.literal('priceLimit'),
-    priceLimit: decimal(-1, 10),
+    priceLimit: decimal(limits.minPriceLimit, limits.maxPriceLimit),
     readyBy: clearable(TimeOfDay).default(null),
     targetKwh: clearable(decimal(0.1, 250)).default(null),
   })

@@ -66,6 +66,14 @@ test('a newer socket replaces the older, and a renewed ID shuts the old one out'
   expect(await box.view()).toMatchObject(online);
 });
 
+test('a charger is offline from the moment that its ID is renewed', async () => {
+  const { box, home, world } = await wiredHome();
+  await box.boot(300);
+  await home.owner.post(`/chargers/${box.id}/renew`);
+  await world.runFor(1000);
+  expect((await box.view()).status).toBe('offline');
+});
+
 test('connectors are learnt from statuses, up to eight, whatever the charger says of their number', async () => {
   const junk = {
     configurationKey: [{ key: 'NumberOfConnectors', readonly: true, value: '1718902233' }],

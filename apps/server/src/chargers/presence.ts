@@ -1,5 +1,5 @@
 import { SECOND, toIso } from '@lowtide/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { changeStation } from '../charging/changes';
 import type { Context } from '../context';
 import { chargers } from '../db/schema';
@@ -43,10 +43,18 @@ export function createPresenceTracker(context: Context) {
     const cutoff = now() - OFFLINE_AFTER_MS;
     // The server's own downtime does not count as missed heartbeats.
     if (cutoff < startedAt) return;
+
+    const hasTimedOut = and(eq(chargers.online, true), lte(chargers.lastSeenAt, cutoff));
+    // A charger whose ID was just renewed was seen recently, but has no socket.
+    const hasResumed = and(
+      eq(chargers.online, false),
+      gt(chargers.lastSeenAt, cutoff),
+      isNotNull(chargers.linkId),
+    );
     const changed = await db
       .select({ id: chargers.id, locationId: chargers.locationId })
       .from(chargers)
-      .where(sql`${chargers.online} <> (${chargers.lastSeenAt} > ${toIso(cutoff)})`);
+      .where(or(hasTimedOut, hasResumed));
     await Promise.all(
       changed.map((charger) =>
         changeStation(context, charger, (inside, station) => {

@@ -133,7 +133,7 @@ export function chargerRoutes(api: Api, context: RouteContext) {
     },
     async ({ params: { id }, grant }) => {
       await edit(id, grant.locationId, (inside, station) =>
-        replaceLink(inside, station, { ...newCredentials(), linkId: null }),
+        replaceLink(inside, station, { ...newCredentials(), linkId: null, online: false }),
       );
       return show(id, 'owner');
     },

@@ -1,4 +1,5 @@
-import { roundPrice } from '@lowtide/core';
+import { limits } from '@lowtide/contract';
+import { clamp, roundPrice } from '@lowtide/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { locations, type LocationRow } from '../db/schema';
@@ -21,7 +22,11 @@ export async function convertPriceLimit(context: Context, location: LocationRow,
     return strategy;
   const factor =
     (await getEuroRate(context, currency)) / (await getEuroRate(context, location.currency));
-  const priceLimit = roundPrice(settings.priceLimit * factor);
+  const priceLimit = clamp(
+    roundPrice(settings.priceLimit * factor),
+    limits.minPriceLimit,
+    limits.maxPriceLimit,
+  );
   return {
     ...strategy,
     settings: { ...strategy.settings, priceLimit: { ...settings, priceLimit } },

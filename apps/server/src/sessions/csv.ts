@@ -50,7 +50,7 @@ const dialects = {
     statuses: {
       active: 'Pågår',
       completed: 'Klar',
-      failed: 'Misslyckad',
+      failed: 'Avbröts',
       incomplete: 'Ofullständig',
     },
   },
