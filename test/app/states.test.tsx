@@ -1,8 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { fillField, pressElement, renderApp } from './render-app';
+import { fillField, flushUpdates, pressElement, renderApp } from './render-app';
 import { connector } from './sample-household';
+
+const DECEMBER_IN_SEK = {
+  month: '2026-12',
+  currency: 'SEK',
+  sessions: 1,
+  energyKwh: 5,
+  cost: 9,
+  savings: 7,
+};
 
 test('a live reading updates the power on Home', async () => {
   const server = await renderApp();
@@ -79,16 +87,9 @@ test('a session that cost more than its baseline says how much more', async () =
 });
 
 test('savings in another currency are not added to the total', async () => {
-  const december = {
-    month: '2026-12',
-    currency: 'SEK',
-    sessions: 1,
-    energyKwh: 5,
-    cost: 9,
-    savings: 7,
-  };
   await renderApp({
-    editResources: (resources) => resources['/locations/home/sessions/months'].push(december),
+    editResources: (resources) =>
+      resources['/locations/home/sessions/months'].push(DECEMBER_IN_SEK),
   });
   await pressElement('Sessions', 'tab');
   expect(await screen.findByText(/And SEK\s7.00 in another currency/)).toBeOnTheScreen();
@@ -133,7 +134,7 @@ test('the Strategy tab shows that it has unsaved input', async () => {
   await pressElement('Strategy', 'tab');
   await fillField('Highest price', '0,15');
   await pressElement('Home', 'tab');
-  expect(screen.getByRole('tab', { name: 'Unsaved' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Strategy, Unsaved' })).toBeOnTheScreen();
 });
 
 test('unsaved Strategy input stays with its location across a switch', async () => {
@@ -172,25 +173,30 @@ test("the account takes the app's language", async () => {
   expect(server.resources['/me'].language).toBe('en');
 });
 
-test('a cache of an older version is dropped, and the preferences are kept', async () => {
-  const outdatedQuery = {
-    status: 'fulfilled',
-    endpointName: 'getChargers',
-    originalArgs: 'home',
-    data: [],
-  };
-  await AsyncStorage.setItem(
-    'persist:lowtide',
-    JSON.stringify({
-      _persist: JSON.stringify({ version: 1, rehydrated: true }),
-      preferences: JSON.stringify({ appearance: 'system', language: 'sv' }),
-      api: JSON.stringify({
-        queries: { 'getChargers("home")': outdatedQuery },
-        mutations: {},
-        provided: { tags: {}, keys: {} },
-      }),
-    }),
-  );
-  await renderApp();
-  expect(await screen.findByRole('button', { name: 'Starta laddning' })).toBeEnabled();
+test('months in an earlier currency keep their bars', async () => {
+  await renderApp({
+    editResources: (resources) =>
+      resources['/locations/home/sessions/months'].push(DECEMBER_IN_SEK),
+  });
+  await pressElement('Sessions', 'tab');
+  expect(await screen.findByLabelText(/^December 2026: Saved SEK\s7.00/)).toBeOnTheScreen();
+});
+
+test('an unsaved price limit does not carry over to a new currency', async () => {
+  const server = await renderApp();
+  await pressElement('Strategy', 'tab');
+  await fillField('Highest price', '0,15');
+  server.resources['/locations'][0].currency = 'SEK';
+  server.resources['/locations/home/strategy'].priceLimit = 1.34;
+  act(() => server.emitEvent({ name: 'location:update', payload: { locationId: 'home' } }));
+  await flushUpdates();
+  expect(screen.getByLabelText('Highest price')).toHaveDisplayValue('1.34');
+});
+
+test('choosing the same country again keeps the price area', async () => {
+  await renderApp({ editResources: (resources) => resources['/market'].areas.push('SE4') });
+  await pressElement('More', 'tab');
+  for (const name of ['Devices', 'Harbour Road', 'Country: Sweden']) await pressElement(name);
+  await pressElement('Sweden', 'radio');
+  expect(screen.getByText('Sweden, Stockholm (SE3)')).toBeOnTheScreen();
 });

@@ -41,6 +41,13 @@ test('check 2: a charger that boots with the shown ID is listed online with two 
   await expect(app.getText('Connector 2')).toBeVisible();
 });
 
+test('going back from the car step shows the paired charger', async ({ app, server }) => {
+  await server.simulators.addCharger({ ocppId: await startPairing(app) });
+  await app.tapButton('Continue');
+  await app.tapButton('Back');
+  await expect(app.getText('Your charger is connected')).toBeVisible();
+});
+
 test('pairing times out after five minutes, and Retry keeps the ID', async ({ app, page }) => {
   const chargerId = await startPairing(app);
   await page.clock.setSystemTime(Date.now() + 301_000);

@@ -87,6 +87,23 @@ test('a waiting car and an offline charger pass the audit', async ({
   await audit('home-charger-offline', t('plan.outlooks.offline'));
 });
 
+test('Home with two chargers passes the audit', async ({ app, audit, home, server }) => {
+  const { ocppId } = await home.owner.post(`${home.path}/chargers`, { name: 'Carport', maxKw: 11 });
+  await server.simulators.addCharger({ ocppId });
+  await app.openSignedIn(home.owner);
+  await audit('home-two-chargers', '#2 Carport');
+});
+
+test('a month in two currencies passes the audit', async ({ app, audit, household, page, t }) => {
+  await rewriteResponses(page, '**/sessions/months*', (totals) =>
+    totals.toSpliced(1, 0, { ...totals[0], currency: 'EUR' }),
+  );
+  await app.openSignedIn(household.owner);
+  await audit('home-two-currencies', / \+ /);
+  await app.openTab(t('tabs.Sessions'));
+  await audit('sessions-two-currencies', t('sessions.totalSaved'));
+});
+
 test('stale prices pass the audit', async ({ app, audit, household, page, t }) => {
   const fetchedAt = toIso(Date.now() - 2 * DAY);
   await rewriteResponses(page, '**/prices?*', (points) =>

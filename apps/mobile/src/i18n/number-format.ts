@@ -1,3 +1,5 @@
+import type { MonthTotal } from '@lowtide/contract';
+
 export type NumberFormatters = ReturnType<typeof createNumberFormatters>;
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -32,6 +34,9 @@ export function createNumberFormatters(locale: string) {
 
   return {
     formatMoney,
+    /** Amounts in different currencies are listed, never added: `€7.38 + SEK 12.00`. */
+    formatAmounts: (totals: MonthTotal[], field: 'cost' | 'savings' | 'netSavings') =>
+      totals.map((total) => formatMoney(total[field], total.currency)).join(' + '),
     formatFixed: (value: number, digits: number) => format(value, digits, digits),
     formatPrice: (pricePerKwh: number, currency: string) => formatMoney(pricePerKwh, currency, 4),
     /** `€/kWh` */

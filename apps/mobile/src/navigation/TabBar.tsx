@@ -30,6 +30,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       <View style={styles.capsule} />
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
+        const label = t(`tabs.${name}`);
         const isFocused = index === state.index;
         const badge = isFocused ? undefined : descriptors[route.key]?.options.tabBarBadge;
         const tone = isFocused ? 'green' : 'neutral';
@@ -38,6 +39,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           <Touchable
             key={route.key}
             role="tab"
+            aria-label={badge ? `${label}, ${badge}` : label}
             aria-selected={isFocused}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
@@ -57,7 +59,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               numberOfLines={1}
               allowFontScaling={false}
             >
-              {badge ?? t(`tabs.${name}`)}
+              {badge ?? label}
             </Text>
           </Touchable>
         );

@@ -1,4 +1,5 @@
 /** Selects what is written to AsyncStorage: never the token, a charger's credentials or a command. */
+import type { Location } from '@lowtide/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
 import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
@@ -31,9 +32,20 @@ function keepFirstPage({ pages, pageParams }: InfiniteData<unknown, unknown>) {
 }
 
 function selectPersistedCache({ queries, provided }: RootState['api']) {
+  const getTags = (cacheKey: string) => provided.keys[cacheKey as keyof typeof provided.keys] ?? [];
+  const locations = Object.values(queries).find((query) => query?.endpointName === 'getLocations')
+    ?.data as Location[] | undefined;
+
+  /** An entry that belongs to a location has a tag with its id. The account's own entries have tags without ids. */
+  function isAccessible(cacheKey: string) {
+    const tagIds = getTags(cacheKey).flatMap(({ id }) => id ?? []);
+    return tagIds.length === 0 || locations?.some(({ id }) => tagIds.includes(id));
+  }
+
   const entries = Object.entries(MAX_ENTRIES_BY_ENDPOINT).flatMap(([endpointName, maxEntries]) =>
     Object.entries(queries)
       .filter(([, query]) => query?.endpointName === endpointName && query.data !== undefined)
+      .filter(([cacheKey]) => isAccessible(cacheKey))
       .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0))
       .slice(0, maxEntries),
   );
@@ -45,9 +57,7 @@ function selectPersistedCache({ queries, provided }: RootState['api']) {
     // RTK Query drops a pending entry on rehydration, even one that has data.
     return [cacheKey, { ...query, data, status: QueryStatus.fulfilled, error: undefined }] as const;
   });
-  const tagEntries = entries.map(
-    ([cacheKey]) => [cacheKey, provided.keys[cacheKey as keyof typeof provided.keys]] as const,
-  );
+  const tagEntries = entries.map(([cacheKey]) => [cacheKey, getTags(cacheKey)] as const);
   return {
     queries: Object.fromEntries(settledEntries),
     mutations: {},

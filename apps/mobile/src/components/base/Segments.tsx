@@ -1,53 +1,45 @@
-import { ScrollView } from 'react-native';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { RadioGroup, type RadioGroupProps } from './RadioGroup';
 import { Text } from './Text';
 
-/** A segmented control that scrolls sideways when its options do not fit. */
+const MAX_OPTIONS_IN_ONE_ROW = 3;
+
+/** A segmented control. With many options it has two columns, so that none is off screen. */
 export function Segments<Value>(props: RadioGroupProps<Value>) {
   const styles = useStyles();
+  const flexBasis = props.options.length > MAX_OPTIONS_IN_ONE_ROW ? '40%' : 0;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+    <RadioGroup
+      {...props}
       style={styles.track}
-      contentContainerStyle={styles.content}
-    >
-      <RadioGroup
-        {...props}
-        style={styles.group}
-        getOptionStyle={({ isSelected }) => [styles.segment, isSelected && styles.selected]}
-        renderOption={({ icon, tone, label }, { isSelected }) => (
-          <>
-            {icon && <Icon name={icon} size={14} tone={tone} />}
-            <Text
-              variant="label"
-              tone={isSelected ? 'green' : 'neutral'}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </>
-        )}
-      />
-    </ScrollView>
+      getOptionStyle={({ isSelected }) => [
+        styles.segment,
+        { flexBasis },
+        isSelected && styles.selected,
+      ]}
+      renderOption={({ icon, tone, label }, { isSelected }) => (
+        <>
+          {icon && <Icon name={icon} size={14} tone={tone} />}
+          <Text variant="label" tone={isSelected ? 'green' : 'neutral'} numberOfLines={1}>
+            {label}
+          </Text>
+        </>
+      )}
+    />
   );
 }
 
 const useStyles = createStyles((colors) => ({
   track: {
-    flexGrow: 0,
-    flexShrink: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 1,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,
     backgroundColor: colors.card,
   },
-  content: { flexGrow: 1, padding: 1 },
-  group: { flexGrow: 1, flexDirection: 'row' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -55,11 +47,10 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderWidth: 3,
     borderColor: colors.card,
     borderRadius: radii.md,
   },
-  label: { maxWidth: sizes.maxContentWidth / 4 },
   selected: { backgroundColor: colors.green.tint },
 }));

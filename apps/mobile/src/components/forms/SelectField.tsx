@@ -31,6 +31,7 @@ export function SelectField<Values extends FieldValues>({
     options.find((option) => option.value === value)?.label ?? (value || t('common.choose'));
 
   function selectValue(selectedValue: string) {
+    if (selectedValue === value) return;
     field.onChange(selectedValue);
     onSelect?.(selectedValue);
   }

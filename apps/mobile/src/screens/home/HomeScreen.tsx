@@ -59,13 +59,14 @@ const ConnectorOverview = memo(function ConnectorOverview({ location, chargers }
   const connector = connectors.find(({ id }) => id === selectedId) ?? connectors[0];
   if (!connector) return <EmptyHome />;
 
-  const options = pairedChargers.flatMap(({ name, connectors }) =>
-    connectors.map(({ id, connectorNo, state }) => ({
+  function getLabel({ name, connectors }: ChargerSummary, connectorNo: number) {
+    if (pairedChargers.length === 1) return t('connector.name', { connectorNo });
+    return connectors.length === 1 ? name : `${t('connector.shortName', { connectorNo })} ${name}`;
+  }
+  const options = pairedChargers.flatMap((charger) =>
+    charger.connectors.map(({ id, connectorNo, state }) => ({
       value: id,
-      label:
-        pairedChargers.length === 1
-          ? t('connector.name', { connectorNo })
-          : `${connectorNo} · ${name}`,
+      label: getLabel(charger, connectorNo),
       ...CONNECTOR_STATE_STYLES[state],
     })),
   );

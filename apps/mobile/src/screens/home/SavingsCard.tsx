@@ -1,4 +1,4 @@
-import { localMonth } from '@lowtide/core';
+import { localMonth, sum } from '@lowtide/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Section, Text } from '@/components';
@@ -10,17 +10,15 @@ import { useGetMonthTotalsQuery } from '@/store/api/sessions-api';
 export function SavingsCard({ location: { id, currency, timeZone } }: LocationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatKwh } = useNumberFormatters();
+  const { formatAmounts, formatMoney, formatKwh } = useNumberFormatters();
   const { formatMonth } = useDateFormatters(timeZone);
   const month = localMonth(useNow(), timeZone);
   const { data: totals } = useGetMonthTotalsQuery({ locationId: id });
   if (!totals) return null;
 
-  const {
-    savings = 0,
-    sessions = 0,
-    energyKwh = 0,
-  } = totals.find((total) => total.month === month && total.currency === currency) ?? {};
+  const monthTotals = totals.filter((total) => total.month === month);
+  const sessions = sum(monthTotals.map((total) => total.sessions));
+  const energyKwh = sum(monthTotals.map((total) => total.energyKwh));
   return (
     <Section>
       <ListRow
@@ -29,7 +27,7 @@ export function SavingsCard({ location: { id, currency, timeZone } }: LocationPr
         subtitle={`${t('sessions.count', { count: sessions })} · ${formatKwh(energyKwh)}`}
         trailing={
           <Text variant="heading" tone="green">
-            {formatMoney(savings, currency)}
+            {sessions > 0 ? formatAmounts(monthTotals, 'savings') : formatMoney(0, currency)}
           </Text>
         }
         onPress={() => navigation.navigate('Tabs', { screen: 'Sessions' })}

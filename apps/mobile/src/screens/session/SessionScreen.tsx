@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryBoundary, Screen, ScreenBody, StackHeader } from '@/components';
+import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
 import { useDateFormatters } from '@/hooks/use-formatters';
 import type { ScreenProps } from '@/navigation/routes';
+import { useGetLocationsQuery } from '@/store/api/locations-api';
 import { useGetSessionQuery } from '@/store/api/sessions-api';
 import { useIsOnline } from '@/store/hooks';
 import { Facts } from './Facts';
@@ -19,6 +21,10 @@ export function SessionScreen({ route }: ScreenProps<'Session'>) {
   useEffect(() => {
     if (isOnline) void refetch();
   }, [isOnline, refetch]);
+
+  const { data: locations = [] } = useGetLocationsQuery();
+  const locationId = query.data?.locationId;
+  useCloseWhenDeleted(locationId !== undefined && !locations.some(({ id }) => id === locationId));
 
   const { formatDate } = useDateFormatters(query.data?.timeZone ?? 'UTC');
   return (

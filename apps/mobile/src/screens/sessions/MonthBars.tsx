@@ -25,7 +25,15 @@ export function MonthBars({
   const styles = useStyles();
   const { formatMoney } = useNumberFormatters();
   const { formatMonth } = useDateFormatters(timeZone);
-  const maxSavings = Math.max(0.01, ...totals.map(({ savings }) => savings));
+  const newestMonth = totals[0]?.month;
+  if (totals.every(({ month }) => month === newestMonth)) return null;
+
+  /** Each currency has its own scale. */
+  function getBarHeight({ savings, currency }: MonthTotal) {
+    const comparable = totals.filter((total) => total.currency === currency);
+    const maxSavings = Math.max(0.01, ...comparable.map((total) => total.savings));
+    return Math.max(MIN_BAR_HEIGHT, (savings / maxSavings) * MAX_BAR_HEIGHT);
+  }
 
   return (
     <FlatList
@@ -34,14 +42,15 @@ export function MonthBars({
       showsHorizontalScrollIndicator={false}
       data={totals}
       windowSize={3}
-      keyExtractor={({ month }) => month}
-      renderItem={({ item: { month, savings, currency }, index }) => {
-        const isSelected = selectedMonth ? month === selectedMonth : index === 0;
-        const height = Math.max(MIN_BAR_HEIGHT, (savings / maxSavings) * MAX_BAR_HEIGHT);
+      keyExtractor={({ month, currency }) => month + currency}
+      renderItem={({ item }) => {
+        const { month, savings, currency } = item;
+        const isSelected = month === (selectedMonth ?? newestMonth);
+        const height = getBarHeight(item);
         return (
           <Touchable
             aria-label={`${formatMonth(month)}: ${t('sessions.savedAmount', { amount: formatMoney(savings, currency) })}`}
-            onPress={() => onSelectMonth(index === 0 ? undefined : month)}
+            onPress={() => onSelectMonth(month === newestMonth ? undefined : month)}
             style={styles.column}
           >
             <View style={styles.barArea}>

@@ -23,17 +23,15 @@ export function MonthHeader({ location, carId, month, totals }: MonthHeaderProps
   const styles = useStyles();
   const language = useLanguage();
   const isOffline = useIsOffline();
-  const { formatMoney, formatKwh } = useNumberFormatters();
+  const { formatAmounts, formatKwh } = useNumberFormatters();
   const { formatMonth } = useDateFormatters(location.timeZone);
   const [shareCsv, { isLoading, error }] = useShareMonthCsvMutation();
 
-  const formatAmounts = (field: 'cost' | 'savings' | 'netSavings') =>
-    totals.map((total) => formatMoney(total[field], total.currency)).join(' + ');
   const details = [
     formatKwh(sum(totals.map(({ energyKwh }) => energyKwh))),
-    formatAmounts('cost'),
+    formatAmounts(totals, 'cost'),
     totals.some(({ savings, netSavings }) => netSavings !== savings) &&
-      t('sessions.net', { amount: formatAmounts('netSavings') }),
+      t('sessions.net', { amount: formatAmounts(totals, 'netSavings') }),
     totals.some(({ incomplete }) => incomplete) && t('sessions.incomplete'),
   ];
 
@@ -46,7 +44,7 @@ export function MonthHeader({ location, carId, month, totals }: MonthHeaderProps
               {capitalize(formatMonth(month))}
             </Text>
             <Text variant="label" tone="green">
-              {t('sessions.savedAmount', { amount: formatAmounts('savings') })}
+              {t('sessions.savedAmount', { amount: formatAmounts(totals, 'savings') })}
             </Text>
           </Row>
           <Text variant="caption" tone="neutral">

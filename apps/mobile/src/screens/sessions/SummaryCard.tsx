@@ -11,7 +11,6 @@ function sumTotals(totals: MonthTotal[], currency: string) {
   const sumField = (field: 'sessions' | 'energyKwh' | 'cost' | 'savings') =>
     addAmounts(months.map((total) => total[field]));
   return {
-    months,
     sessions: sumField('sessions'),
     energyKwh: sumField('energyKwh'),
     cost: sumField('cost'),
@@ -26,11 +25,13 @@ export function SummaryCard({
   ...selection
 }: LocationProps & MonthSelection & { totals: MonthTotal[] }) {
   const { t } = useTranslation();
-  const { formatMoney, formatKwh, formatPrice } = useNumberFormatters();
+  const { formatMoney, formatKwh } = useNumberFormatters();
   const [currency = location.currency, ...otherCurrencies] = new Set(
     totals.map((total) => total.currency),
   );
-  const { months, sessions, energyKwh, cost, savings } = sumTotals(totals, currency);
+  const { sessions, energyKwh, cost, savings } = sumTotals(totals, currency);
+  // `cost` is rounded to cents, so each further decimal of the average needs ten times the energy.
+  const priceDigits = Math.min(4, 2 + Math.floor(Math.log10(energyKwh)));
 
   return (
     <Card>
@@ -57,13 +58,11 @@ export function SummaryCard({
           { label: t('sessions.paid'), value: formatMoney(cost, currency) },
           {
             label: t('sessions.averagePerKwh'),
-            value: energyKwh > 0 ? formatPrice(cost / energyKwh, currency) : '–',
+            value: energyKwh >= 1 ? formatMoney(cost / energyKwh, currency, priceDigits) : '–',
           },
         ]}
       />
-      {months.length > 1 && (
-        <MonthBars totals={months} timeZone={location.timeZone} {...selection} />
-      )}
+      <MonthBars totals={totals} timeZone={location.timeZone} {...selection} />
     </Card>
   );
 }

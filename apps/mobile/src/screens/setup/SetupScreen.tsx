@@ -1,3 +1,5 @@
+import type { Location } from '@lowtide/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
@@ -5,11 +7,13 @@ import StepIndicator from 'react-native-step-indicator';
 import { Button, Screen, StackHeader } from '@/components';
 import { useDiscardGuard } from '@/components/forms/DiscardGuard';
 import { useCurrentLocation } from '@/hooks/use-current-location';
+import { useGetChargersQuery } from '@/store/api/chargers-api';
 import { promptClosed } from '@/store/auth-slice';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing, typography, useColors } from '@/theme';
 import { CarForm } from './car/CarForm';
 import { ChargerSetup } from './charger/ChargerSetup';
+import { PairedCharger } from './charger/PairedCharger';
 import { LocationForm } from './location/LocationForm';
 
 const STEPS = ['location', 'charger', 'car'] as const;
@@ -57,9 +61,20 @@ export function SetupScreen() {
     >
       <Progress stepIndex={stepIndex} />
       {step === 'location' && <LocationForm location={location} onDone={advanceStep} />}
-      {step === 'charger' && <ChargerSetup onDone={advanceStep} />}
+      {step === 'charger' && <ChargerStep location={location} onDone={advanceStep} />}
       {step === 'car' && <CarForm onDone={advanceStep} />}
     </Screen>
+  );
+}
+
+/** Shows the charger that is already paired, so that returning to this step does not add another. */
+function ChargerStep({ location, onDone }: { location?: Location; onDone: () => void }) {
+  const { currentData } = useGetChargersQuery(location?.id ?? skipToken);
+  const charger = currentData?.chargers.find(({ connectors }) => connectors.length > 0);
+  return charger ? (
+    <PairedCharger charger={charger} onDone={onDone} />
+  ) : (
+    <ChargerSetup onDone={onDone} />
   );
 }
 

@@ -35,7 +35,9 @@ export function StrategyScreen() {
 function StrategyLoader({ location }: LocationProps) {
   return (
     <QueryBoundary query={useGetStrategyQuery(location.id)} skeletonHeights={[88, 240, 200]}>
-      {(strategy) => <StrategyForm location={location} strategy={strategy} />}
+      {(strategy) => (
+        <StrategyForm key={location.currency} location={location} strategy={strategy} />
+      )}
     </QueryBoundary>
   );
 }
@@ -51,6 +53,7 @@ function StrategyForm({ location, strategy }: LocationProps & { strategy: Strate
   // The input survives a change of tab, so the tab shows that it is not in force yet.
   useEffect(() => {
     navigation.setOptions({ tabBarBadge: form.isDirty ? t('strategy.unsaved') : undefined });
+    return () => navigation.setOptions({ tabBarBadge: undefined });
   }, [navigation, form.isDirty, t]);
 
   if (readOnly && strategy.mode === null) {

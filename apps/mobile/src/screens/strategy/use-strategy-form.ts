@@ -52,7 +52,8 @@ export function useStrategyForm(location: Location, strategy: Strategy) {
     },
   });
 
-  useFormDraft(`strategy/${location.id}`, form);
+  // A typed price limit is valid in one currency only.
+  useFormDraft(`strategy/${location.id}/${location.currency}`, form);
 
   const values = useWatch({ control: form.control });
   return {

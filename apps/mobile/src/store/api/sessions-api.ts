@@ -31,7 +31,10 @@ export const sessionsApi = baseApi.injectEndpoints({
     }),
     getSession: build.query<SessionDetail, string>({
       query: (id) => ({ url: `/sessions/${id}` }),
-      providesTags: (_result, _error, id) => [{ type: 'Session', id }],
+      providesTags: (session, _error, id) => [
+        { type: 'Session', id },
+        session && { type: 'Session', id: session.locationId },
+      ],
     }),
     correctSessionCar: build.mutation<SessionDetail, { id: string; carId: string | null }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/sessions/${id}`, data }),

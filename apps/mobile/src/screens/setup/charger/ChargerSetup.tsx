@@ -63,14 +63,17 @@ function ChargerForm({
   const { formatInput } = useNumberFormatters();
   const [createCharger] = useCreateChargerMutation();
   const [updateCharger] = useUpdateChargerMutation();
-  const unpaired = useGetChargersQuery(location.id).data?.chargers.find(
-    (charger) => !isPaired(charger),
-  );
+  const chargers = useGetChargersQuery(location.id).data?.chargers ?? [];
+  const unpaired = chargers.find((charger) => !isPaired(charger));
+  const defaultName =
+    chargers.length === 0
+      ? t('charger.defaultName')
+      : t('charger.numberedName', { number: chargers.length + 1 });
 
   const form = useSchemaForm({
     schema: ChargerInput,
     defaultValues: {
-      name: unpaired?.name ?? t('charger.defaultName'),
+      name: unpaired?.name ?? defaultName,
       maxKw: formatInput(unpaired?.maxKw ?? DEFAULT_MAX_KW),
     },
     onSubmit: (fields) =>

@@ -14,11 +14,10 @@ import {
   Text,
 } from '@/components';
 import { ChargerCredentials } from '@/components/domain/ChargerCredentials';
-import { ConnectorList } from '@/components/domain/ConnectorList';
 import { useCountdown } from '@/hooks/use-countdown';
 import { useGetChargerQuery } from '@/store/api/chargers-api';
-import { isPaired } from '@/store/charger-cache';
 import { useColors } from '@/theme';
+import { PairedCharger } from './PairedCharger';
 
 const PAIRING_TIMEOUT_MS = 5 * MINUTE;
 const POLL_INTERVAL_MS = 3 * SECOND;
@@ -38,17 +37,7 @@ export function Pairing({
     pollingInterval: isTimedOut ? 0 : POLL_INTERVAL_MS,
   });
 
-  if (isPaired(charger) && charger.connectors.length > 0) {
-    return (
-      <ScreenBody footer={<Button label={t('common.continue')} onPress={onDone} />}>
-        <Intro
-          title={t('pairing.foundHeadline')}
-          text={t('pairing.foundText', { count: charger.connectors.length })}
-        />
-        <ConnectorList charger={charger} />
-      </ScreenBody>
-    );
-  }
+  if (charger.connectors.length > 0) return <PairedCharger charger={charger} onDone={onDone} />;
 
   return (
     <ScreenBody

@@ -1,4 +1,4 @@
-import { findPriceArea, LocationInput, type Location } from '@lowtide/contract';
+import { findPriceArea, limits, LocationInput, type Location } from '@lowtide/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -119,7 +119,10 @@ export function LocationForm({ location, onDone }: { location?: Location; onDone
           {t('location.gridFeeHint')}
         </Text>
         {location && currency !== location.currency && (
-          <Notice tone="amber" text={t('location.currencyChanged', { currency })} />
+          <Notice
+            tone="amber"
+            text={t('location.currencyChanged', { currency, max: limits.maxPriceLimit })}
+          />
         )}
       </Card>
       <Card>
