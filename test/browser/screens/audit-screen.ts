@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe, { type AxeResults } from 'axe-core';
 
 const MAX_SCREENSHOT_HEIGHT = 2000;
 
@@ -10,13 +10,13 @@ async function waitForAnimations(page: Page) {
   await page.waitForFunction(
     'document.getAnimations().every((animation) => animation.effect.getTiming().iterations === Infinity)',
   );
+  // A sheet gets its role in the render that follows its fade-in.
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
 }
 
 async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  if (!(await page.evaluate(`'axe' in window`))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<AxeResults>(`axe.run({ reporter: 'no-passes' })`);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

@@ -60,23 +60,19 @@ test('a fault and its alert pass the audit', async ({ app, audit, home, t }) => 
   await audit('notifications', t('notifications.new'));
 });
 
-test('a waiting car and an offline charger pass the audit', async ({
-  app,
-  audit,
-  home,
-  server,
-  t,
-}) => {
+test('a waiting car passes the audit', async ({ app, audit, home, t }) => {
   const [scheduleStart, scheduleEnd] = [3, 6].map((hours) =>
     localTime(Date.now() + hours * HOUR, 'Europe/Stockholm'),
   );
   await home.owner.put(`${home.path}/strategy`, { mode: 'scheduled', scheduleStart, scheduleEnd });
   home.charger.plugIn(1);
   await app.openSignedIn(home.owner);
-  await expect(app.getText(t('connector.states.suspended'))).toBeVisible();
-  await server.simulators.setOffline(home.charger, true);
-  await audit('home-waiting', t('home.cancelPlan'));
+  await audit('home-waiting', t('connector.states.suspended'));
+});
 
+test('an offline charger passes the audit', async ({ app, audit, home, server, t }) => {
+  await app.openSignedIn(home.owner);
+  await server.simulators.setOffline(home.charger, true);
   // Skips the three minutes of missed heartbeats.
   await changeStation(
     server.context,

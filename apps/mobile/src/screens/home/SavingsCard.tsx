@@ -1,6 +1,7 @@
 import { localMonth, sum } from '@lowtide/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ListRow, Section, Text } from '@/components';
 import type { LocationProps } from '@/components/screen/LocationScreen';
 import { useDateFormatters, useNumberFormatters } from '@/hooks/use-formatters';
@@ -26,7 +27,7 @@ export function SavingsCard({ location: { id, currency, timeZone } }: LocationPr
         title={t('home.savedInMonth', { month: formatMonth(month, 'LLLL') })}
         subtitle={`${t('sessions.count', { count: sessions })} · ${formatKwh(energyKwh)}`}
         trailing={
-          <Text variant="heading" tone="green">
+          <Text variant="heading" tone="green" align="right" style={styles.amount}>
             {sessions > 0 ? formatAmounts(monthTotals, 'savings') : formatMoney(0, currency)}
           </Text>
         }
@@ -35,3 +36,5 @@ export function SavingsCard({ location: { id, currency, timeZone } }: LocationPr
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ amount: { maxWidth: '40%' } });

@@ -90,6 +90,8 @@ const useStyles = createStyles((colors) => ({
   },
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   lastRow: {
+    // FlashList ignores a height difference of one pixel, so the border takes its room from the padding.
+    paddingBottom: spacing.sm - 1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
