@@ -14,13 +14,13 @@ export function useMarketOptions() {
   // Hermes has no Intl.DisplayNames, so the translations list the countries.
   const getCountryName = (country: string) => t(`countries.${country}`, { defaultValue: country });
 
-  const getCountryNames = (area: PriceArea) => listCountries(area).map(getCountryName).join(', ');
   const collator = new Intl.Collator(i18n.language);
 
   function toAreaOption(area: PriceArea) {
+    const countryNames = listCountries(area).map(getCountryName).join(', ');
     const region: string = t(`regions.${area.code}`, { defaultValue: '' });
-    const name = region ? `${getCountryNames(area)}, ${region}` : getCountryNames(area);
-    return { value: area.code, label: `${name} (${area.code})` };
+    const name = region ? `${countryNames}, ${region}` : countryNames;
+    return { value: area.code, label: `${name} (${area.code})`, countryNames };
   }
 
   return {
@@ -32,8 +32,8 @@ export function useMarketOptions() {
     listAreaOptions: (country = '') =>
       areas
         .filter((area) => !country || listCountries(area).includes(country))
-        .sort((a, b) => collator.compare(getCountryNames(a), getCountryNames(b)))
-        .map(toAreaOption),
+        .map(toAreaOption)
+        .sort((a, b) => collator.compare(a.countryNames, b.countryNames)),
     getDefaultCurrency: (areaCode: string) =>
       currencies.find((currency) => currency === findPriceArea(areaCode)?.currency) ?? 'EUR',
   };
