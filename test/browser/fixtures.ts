@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { startDemo } from '../../dev/demo/household';
 import { demoLogins } from '../../dev/demo/logins';
-import { createApiClient, signUp } from '../../dev/server/api-client';
+import { createApiClient } from '../../dev/server/api-client';
 import { createScratchDatabase } from '../../dev/server/database';
 import { startDevServer, type DevServer } from '../../dev/server/dev-server';
+import { createEmail, createUser } from '../support/household';
 import { waitUntil } from '../support/wait-until';
 import { createAppDriver, type AppDriver } from './app-driver';
 
-export { expect };
+export { createEmail, createUser, expect };
 
 const EXPECTED_CONSOLE_MESSAGES = [
   // Chromium logs every refused or failed request, and tests cause those on purpose.
@@ -17,11 +17,6 @@ const EXPECTED_CONSOLE_MESSAGES = [
 ];
 
 export const CHARGER_ID_PATTERN = /^\w{5}(-\w{5}){3}$/;
-
-export const createEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
-
-export const createUser = (server: DevServer, email = createEmail()): Promise<any> =>
-  signUp(server.url, { email, password: 'correct horse' });
 
 export const waitForMail = (server: DevServer, email: string, subject: RegExp) =>
   waitUntil(() => server.mails.findLast((mail) => mail.to === email && subject.test(mail.subject)));

@@ -1,7 +1,7 @@
 /** A database, mail server and price feed, with any number of real server processes. */
 import { onTestFinished } from 'vitest';
 import { createSimulatorPool } from '../../dev/server/simulator-pool';
-import { newUser } from './household';
+import { createUser } from './household';
 import { startServerProcess } from './server-process';
 import { startSurroundings } from './surroundings';
 import { waitUntil } from './wait-until';
@@ -26,7 +26,7 @@ export async function createDeployment() {
 
 /** An owner with a 3×16 A location, whose requests go to `serverUrl`. */
 export async function createOwner(serverUrl: string) {
-  const owner = await newUser({ url: serverUrl });
+  const owner = await createUser({ url: serverUrl });
   const { id } = await owner.post('/locations', {
     name: 'Home',
     priceArea: 'SE3',

@@ -5,9 +5,9 @@ import { createApiClient, signUp } from '../../dev/server/api-client';
 import { SimulatedCharger } from '../simulator/charger';
 import { waitUntil } from './wait-until';
 
-export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+export const createEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
-export const newUser = (world, email = newEmail()): Promise<any> =>
+export const createUser = (world, email = createEmail()): Promise<any> =>
   signUp(world.url, { email, password: 'correct horse' });
 
 export async function signInByCode(world, email: string): Promise<any> {
@@ -39,7 +39,7 @@ export async function listen(url: string, token: string) {
 
 /** An owner with a location in SE3, in euros, with a fee of 0.05 and a 3×25 A fuse. */
 export async function createHousehold(world, settings = {}) {
-  const owner = await newUser(world);
+  const owner = await createUser(world);
   const location = await owner.post('/locations', {
     name: 'Home',
     priceArea: 'SE3',
@@ -98,7 +98,7 @@ export async function createHousehold(world, settings = {}) {
       }),
 
     async addMember() {
-      const email = newEmail();
+      const email = createEmail();
       await owner.post(`${path}/members`, { email });
       return signInByCode(world, email);
     },

@@ -3,7 +3,7 @@ import { enforceAccess } from '@lowtide/server/http/access';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../dev/server/api-client';
-import { listen, newUser } from '../support/household';
+import { listen, createUser } from '../support/household';
 import { waitUntil } from '../support/wait-until';
 import { createSharedWorld } from '../support/world';
 
@@ -116,7 +116,7 @@ test('a socket without a valid token is refused', async () => {
 });
 
 test('signing out closes the socket', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   const { socket } = await listen(world.url, user.token);
   await user.post('/auth/sign-out');
   await expect.poll(() => socket.connected, { timeout: 10_000 }).toBe(false);

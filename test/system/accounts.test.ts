@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@lowtide/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../dev/server/api-client';
-import { newEmail, newUser, signInByCode } from '../support/household';
+import { createEmail, createUser, signInByCode } from '../support/household';
 import { waitUntil } from '../support/wait-until';
 import { createSharedWorld } from '../support/world';
 
@@ -14,18 +14,18 @@ const getVerifyStatus = async (email: string, code: string) =>
   (await anonymous.send('POST', '/auth/code/verify', { email, code })).status;
 
 async function requestCode() {
-  const email = newEmail();
+  const email = createEmail();
   await anonymous.post('/auth/code', { email });
   return { email, code: await world.takeCode(email) };
 }
 
 test('an address is trimmed and compared without case', async () => {
-  const { email, password } = await newUser(world);
+  const { email, password } = await createUser(world);
   expect(await getSignInStatus(` ${email.toUpperCase()} `, password)).toBe(200);
 });
 
 test('passwords, tokens and codes are stored hashed', async () => {
-  const { token, password } = await newUser(world);
+  const { token, password } = await createUser(world);
   const { code } = await requestCode();
   const rows = await Promise.all(
     ['users', 'tokens', 'mailed_codes'].map((table) => world.query(`table ${table}`)),
@@ -58,7 +58,7 @@ test.each([
 });
 
 test('asking for a code gives the same reply with and without an account', async () => {
-  for (const email of [(await newUser(world)).email, newEmail()]) {
+  for (const email of [(await createUser(world)).email, createEmail()]) {
     expect(await anonymous.send('POST', '/auth/code', { email })).toMatchObject({
       status: 204,
       body: '',
@@ -67,14 +67,14 @@ test('asking for a code gives the same reply with and without an account', async
 });
 
 test('a code sign-in to an unproved account revokes its password and tokens', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   await signInByCode(world, user.email);
   expect((await user.send('GET', '/me')).status).toBe(401);
   expect(await getSignInStatus(user.email, user.password)).toBe(401);
 });
 
 test('proving the address while signed in keeps the password and the token', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   await user.post('/auth/code', { email: user.email });
   await user.post('/me/email-proof', { code: await world.takeCode(user.email) });
   expect(await user.get('/me')).toMatchObject({ emailProved: true });
@@ -82,7 +82,7 @@ test('proving the address while signed in keeps the password and the token', asy
 });
 
 test('a code sign-in may replace the password for 15 minutes only', async () => {
-  const user = await signInByCode(world, newEmail());
+  const user = await signInByCode(world, createEmail());
   await user.put('/me/password', { password: 'first password' });
   await user.put('/me/password', { password: 'second password' });
   world.jumpTo(world.now() + 15 * MINUTE);
@@ -92,14 +92,14 @@ test('a code sign-in may replace the password for 15 minutes only', async () => 
 });
 
 test('a password sign-in needs the current password to change it', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   expect((await user.send('PUT', '/me/password', { password: 'new password' })).body.code).toBe(
     'wrongPassword',
   );
 });
 
 test('a password change is refused if its token is revoked while it waits for the account', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   const revoker = await world.server.context.pool.connect();
   onTestFinished(() => revoker.release(true));
   await revoker.query('begin');
@@ -124,7 +124,7 @@ test('a password change is refused if its token is revoked while it waits for th
 
 test('an invitation grants nothing to an account that has not proved its address', async () => {
   const { owner, path } = await world.household();
-  const invited = await newUser(world);
+  const invited = await createUser(world);
   expect(await owner.post(`${path}/members`, { email: invited.email })).toMatchObject({
     status: 'pending',
   });
@@ -132,7 +132,7 @@ test('an invitation grants nothing to an account that has not proved its address
 });
 
 test('a token expires after 60 days without use', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   world.jumpTo(world.now() + 60 * DAY);
   expect((await user.send('GET', '/me')).status).toBe(401);
 });

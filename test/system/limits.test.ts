@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../dev/server/api-client';
-import { newEmail, newUser } from '../support/household';
+import { createEmail, createUser } from '../support/household';
 import { wiredCharger } from '../support/wire';
 import { createSharedWorld } from '../support/world';
 
@@ -16,7 +16,7 @@ async function collectErrorCodes(count: number, sendRequest: (index: number) => 
 }
 
 test('an owner has at most 20 locations', async () => {
-  const owner = await newUser(world);
+  const owner = await createUser(world);
   expect(
     await collectErrorCodes(21, () =>
       owner.send('POST', '/locations', { name: 'Home', priceArea: 'SE3' }),
@@ -34,13 +34,15 @@ test('a location has at most 20 chargers', async () => {
 test('a location has at most 20 members', async () => {
   const { owner, path } = await world.household();
   expect(
-    await collectErrorCodes(21, () => owner.send('POST', `${path}/members`, { email: newEmail() })),
+    await collectErrorCodes(21, () =>
+      owner.send('POST', `${path}/members`, { email: createEmail() }),
+    ),
   ).toEqual(['tooManyMembers']);
 });
 
 test('codes and invitations to one address share a limit of 5 an hour', async () => {
   const { owner, path } = await world.household();
-  const email = newEmail();
+  const email = createEmail();
   await owner.post(`${path}/members`, { email });
   expect(await collectErrorCodes(5, () => owner.send('POST', '/auth/code', { email }))).toEqual([
     'tooManyMails',
@@ -52,7 +54,7 @@ test('sign-ups are limited to 60 an hour by the address that the proxy saw', asy
     createApiClient(world.url, undefined, { 'x-forwarded-for': forwardedFor }).send(
       'POST',
       '/auth/sign-up',
-      { email: newEmail(), password: 'correct horse' },
+      { email: createEmail(), password: 'correct horse' },
     );
   expect(
     await collectErrorCodes(61, (index) => signUpFrom(`192.0.2.${index}, 203.0.113.7`)),
@@ -61,7 +63,7 @@ test('sign-ups are limited to 60 an hour by the address that the proxy saw', asy
 });
 
 test('a user is served 1,200 requests a minute', async () => {
-  const { token } = await newUser(world);
+  const { token } = await createUser(world);
   const errorCodes = await collectErrorCodes(1201, async () => {
     const reply = await world.server.app.inject({
       url: '/market',
@@ -73,7 +75,7 @@ test('a user is served 1,200 requests a minute', async () => {
 });
 
 test('a request body is at most 64 KiB', async () => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   expect(await user.send('PATCH', '/me', { displayName: 'x'.repeat(65_536) })).toMatchObject({
     status: 413,
     body: { code: 'bodyTooLarge' },
@@ -84,7 +86,7 @@ test.each([
   ['2027-02-01T00:00:00Z', 200],
   ['2027-02-01T01:00:00Z', 400],
 ])('a price query from 1 January to %s gives status %i', async (to, expectedStatus) => {
-  const user = await newUser(world);
+  const user = await createUser(world);
   expect(
     (await user.send('GET', `/prices?area=SE3&from=2027-01-01T00:00:00Z&to=${to}`)).status,
   ).toBe(expectedStatus);

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@lowtide/core';
 import { expect, test } from 'vitest';
-import { newEmail } from '../../support/household';
+import { createEmail } from '../../support/household';
 import { waitUntil } from '../../support/wait-until';
 import { createWorld } from '../../support/world';
 
@@ -47,7 +47,7 @@ test('the feed is asked once a day while it works', async () => {
 test('mail that the mail server refused is delivered once it works again', async () => {
   const world = await createWorld();
   const { owner, path } = await world.household();
-  const email = newEmail();
+  const email = createEmail();
   world.mailbox.state = 'refusing';
   await owner.post(`${path}/members`, { email });
   await waitUntil(() => world.logLines.some((line) => line.includes('Job failed')));
